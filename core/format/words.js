@@ -1,0 +1,7 @@
+export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** a, b and c */
+export const listOf = items =>
+  items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;

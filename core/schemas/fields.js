@@ -1,0 +1,49 @@
+// Field rules that several forms and endpoints share.
+import { number, string } from 'yup';
+import { isCalendarDate } from '../time/calendar.js';
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+const ISO_MOMENT =
+  /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,6})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+
+export const textField = maxLength =>
+  string()
+    .typeError('Enter text')
+    .trim()
+    .max(maxLength, 'Use at most ${max} characters')
+    .test(
+      'storable',
+      'Remove the unreadable character',
+      text => !UNSTORABLE.test(text ?? ''),
+    );
+
+export const idField = () => textField(36).uuid('This is not a valid id');
+
+export const dateField = () =>
+  textField(10).test(
+    'calendar-date',
+    'Enter a real date, as YYYY-MM-DD',
+    text => text == null || isCalendarDate(text),
+  );
+
+export const momentField = () =>
+  textField(32).test(
+    'moment',
+    'Enter a time with its zone, such as 2027-01-12T10:00:00Z',
+    text => text == null || isCalendarDate(ISO_MOMENT.exec(text)?.[1]),
+  );
+
+export function numberField(min, max) {
+  const message = `Enter a number from ${min} to ${max}`;
+  return number().typeError(message).min(min, message).max(max, message);
+}
+
+export const wholeNumberField = (min, max) =>
+  numberField(min, max).integer('Enter a whole number');
+
+export const positionFields = {
+  lat: numberField(-90, 90).required('Give a latitude'),
+  lng: numberField(-180, 180).required('Give a longitude'),
+};
