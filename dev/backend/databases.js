@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const NO_SUCH_DATABASE = '3D000';
+
+/** DATABASE_URL, or else `zoneahead_dev` on this machine. */
+export function devDatabaseUrl() {
+  const address =
+    process.env.DATABASE_URL || 'postgres://127.0.0.1:5432/zoneahead_dev';
+  const url = URL.parse(address);
+  if (!url || url.pathname.length < 2) {
+    throw new Error('Set DATABASE_URL as postgres://USER@HOST:PORT/DATABASE.');
+  }
+  // pg would take the role from $USER, which some machines leave unset.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return url.href;
+}
+
+const nameOf = url => decodeURIComponent(new URL(url).pathname.slice(1));
+
+const sibling = (url, name) =>
+  Object.assign(new URL(url), { pathname: name }).href;
+
+async function execute(url, sql) {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+  });
+  try {
+    await client.connect();
+    await client.query(sql);
+  } finally {
+    await client.end();
+  }
+}
+
+/** One line that says what PostgreSQL refused and how to put it right. */
+export function explainDatabaseFault(error, url) {
+  const { host, username: role } = new URL(url);
+  if (error.code === '28P01' || /password/.test(error.message)) {
+    return `PostgreSQL wants the password of "${role}": set DATABASE_URL=postgres://${role}:PASSWORD@${host}/${nameOf(url)}.`;
+  }
+  if (error.code === '28000') {
+    return `PostgreSQL does not accept the role "${role}": run "createuser --createdb ${role}" as its superuser, or name another role in DATABASE_URL.`;
+  }
+  if (error.code === '42501') {
+    const fix = /create database/.test(error.message)
+      ? `ALTER ROLE "${role}" CREATEDB`
+      : `ALTER DATABASE "${nameOf(url)}" OWNER TO "${role}"`;
+    return `The role "${role}" lacks a right (${error.message}): run '${fix}' as PostgreSQL's superuser.`;
+  }
+  if (error instanceof pg.DatabaseError) return error.message;
+  return `PostgreSQL is not answering at ${host} (${error.code ?? error.message}): start it, or set DATABASE_URL to where it runs.`;
+}
+
+export async function ensureDatabase(url) {
+  const create = `CREATE DATABASE ${pg.escapeIdentifier(nameOf(url))}`;
+  try {
+    await execute(url, 'SELECT 1').catch(error => {
+      if (error.code !== NO_SUCH_DATABASE) throw error;
+      return execute(sibling(url, 'postgres'), create);
+    });
+  } catch (error) {
+    throw new Error(explainDatabaseFault(error, url));
+  }
+}
+
+/** An empty database beside the development one, for a test or benchmark. */
+export async function createScratchDatabase() {
+  const name = `zoneahead_test_${randomBytes(6).toString('hex')}`;
+  const url = sibling(devDatabaseUrl(), name);
+  await ensureDatabase(url);
+  return {
+    url,
+    drop: () =>
+      execute(sibling(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}

@@ -1,0 +1,4 @@
+export const TEST_LOGIN = {
+  email: 'driver@zoneahead.example',
+  password: 'clear-road-ahead',
+};

@@ -1,0 +1,41 @@
+import { Catch, Dependencies } from '@nestjs/common';
+import { LOG } from '../platform/tokens.js';
+import { Refusal } from './refusal.js';
+
+const FRAMEWORK_REFUSALS = {
+  404: ['not-found', 'There is nothing at this address.'],
+  413: ['too-large', 'The request is too large.'],
+};
+const UNREADABLE = ['unreadable', 'The request could not be read.'];
+
+const isLostConnection = error =>
+  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(error.code) ||
+  /connection (terminated|error)|trying to connect/i.test(error.message);
+
+function toRefusal(error) {
+  if (error instanceof Refusal) return error;
+  const status = error.getStatus?.() ?? error.statusCode;
+  if (status >= 400 && status < 500) {
+    return new Refusal(status, ...(FRAMEWORK_REFUSALS[status] ?? UNREADABLE));
+  }
+  return isLostConnection(error)
+    ? new Refusal(503, 'unavailable', 'ZoneAhead is busy. Try again shortly.')
+    : new Refusal(500, 'failed', 'Something went wrong on our side.');
+}
+
+@Catch()
+@Dependencies(LOG)
+export class ErrorReplies {
+  constructor(log) {
+    this.log = log;
+  }
+
+  catch(err, host) {
+    const refusal = toRefusal(err);
+    const body = refusal.getResponse();
+    const response = host.switchToHttp().getResponse();
+    if (refusal.getStatus() >= 500) this.log.error({ err }, 'request failed');
+    if (body.retryAfterS) response.set('Retry-After', body.retryAfterS);
+    response.status(refusal.getStatus()).json(body);
+  }
+}

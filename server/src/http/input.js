@@ -1,0 +1,60 @@
+// Route parameters that are checked against yup rules and listed in OpenAPI.
+import { Body, Param, Query } from '@nestjs/common';
+import { ApiBody, ApiParam, ApiQuery } from '@nestjs/swagger';
+import { convertSchema } from '@sodaru/yup-to-json-schema';
+import { ValidationError } from 'yup';
+import { idField } from '@zoneahead/core/schemas/fields';
+import { Refusal } from './refusal.js';
+
+const MOST_FAULTS_NAMED = 20;
+
+// yup's own message for a wrong type prints the whole value back.
+const wordFault = ({ type, message, params }) =>
+  type === 'typeError' && message.includes('the final value was')
+    ? `Expected ${params.type}`
+    : message;
+
+function toRefusal(error) {
+  const faults = error.inner.length ? error.inner : [error];
+  const fields = {};
+  for (const fault of faults.slice(0, MOST_FAULTS_NAMED)) {
+    fields[fault.path || 'body'] ??= wordFault(fault);
+  }
+  const [[field, message]] = Object.entries(fields);
+  return new Refusal(400, 'invalid', `${field}: ${message}`, { fields });
+}
+
+/** The clean value without unknown keys, or a 400 that names the fields. */
+export function checkInput(rules, value) {
+  try {
+    return rules.validateSync(value, { abortEarly: false, stripUnknown: true });
+  } catch (error) {
+    throw ValidationError.isError(error) ? toRefusal(error) : error;
+  }
+}
+
+const pipeFor = rules => ({ transform: value => checkInput(rules, value) });
+
+const documented = (parameter, notes) => (target, method, position) => {
+  const descriptor = Object.getOwnPropertyDescriptor(target, method);
+  notes.forEach(note => note(target, method, descriptor));
+  parameter(target, method, position);
+};
+
+export const ValidBody = rules =>
+  documented(Body(pipeFor(rules.required('Send a JSON body'))), [
+    ApiBody({ schema: convertSchema(rules) }),
+  ]);
+
+export function ValidQuery(rules) {
+  const { properties, required = [] } = convertSchema(rules);
+  const notes = Object.entries(properties).map(([name, schema]) =>
+    ApiQuery({ name, schema, required: required.includes(name) }),
+  );
+  return documented(Query(pipeFor(rules)), notes);
+}
+
+export const ValidId = (name = 'id') =>
+  documented(Param(name, pipeFor(idField())), [
+    ApiParam({ name, schema: { type: 'string', format: 'uuid' } }),
+  ]);

@@ -1,0 +1,48 @@
+import PgBoss from 'pg-boss';
+
+const RETRIES = { retryLimit: 5, retryDelay: 60, retryBackoff: true };
+
+/** Background jobs. A job can run twice, so its effect must be repeatable. */
+export class Jobs {
+  #boss;
+  #log;
+
+  constructor(database, log) {
+    this.#log = log;
+    // Sharing our connections lets a job commit with the write that sent it.
+    this.#boss = new PgBoss({
+      db: { executeSql: (sql, values) => database.query(sql, values) },
+    });
+    this.#boss.on('error', err => log.error({ err }, 'job queue failed'));
+  }
+
+  start() {
+    return this.#boss.start();
+  }
+
+  /** `cron` is in London time; other options are pg-boss queue options. */
+  async define(name, handle, { cron, ...options } = {}) {
+    await this.#boss.createQueue(name, { ...RETRIES, ...options });
+    await this.#boss.work(name, async ([job]) => {
+      try {
+        await handle(job.data);
+      } catch (err) {
+        this.#log.error({ err, job: name }, 'job failed');
+        // pg-boss stores what is thrown, and a client's error holds its keys.
+        throw new Error(`${name} failed`);
+      }
+    });
+    if (cron) {
+      await this.#boss.schedule(name, cron, {}, { tz: 'Europe/London' });
+    }
+  }
+
+  /** A job about one driver carries `userId`, to be deleted with them. */
+  send(name, data = {}, options = {}) {
+    return this.#boss.send(name, data, options);
+  }
+
+  stop() {
+    return this.#boss.stop({ timeout: 10_000 });
+  }
+}
