@@ -1,3 +1,6 @@
+/** Where tests start: an ordinary weekday, inside every zone's hours. */
+export const TUESDAY_10AM = Date.parse('2027-01-12T10:00:00Z');
+
 /** A clock that runs at normal speed from wherever it was last set. */
 export function createShiftableClock(startAt = Date.now()) {
   let shiftMs = startAt - Date.now();

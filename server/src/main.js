@@ -1,5 +1,5 @@
 import { createClients } from './clients.js';
-import { runCommand } from './commands/runCommand.js';
+import { runCommand, untilStopped } from './commands/runCommand.js';
 import { createLog } from './platform/log.js';
 import { readSettings } from './settings.js';
 import { startServer } from './startServer.js';
@@ -12,9 +12,7 @@ await runCommand(async () => {
   const server = await startServer({ settings, clock, clients, log });
   log.info({ url: server.url }, 'listening');
 
-  const signal = await new Promise(resolve => {
-    process.once('SIGINT', resolve).once('SIGTERM', resolve);
-  });
+  const signal = await untilStopped();
   log.info({ signal }, 'stopping');
   await server.stop();
 });

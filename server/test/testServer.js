@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { createScratchDatabase } from '../../dev/backend/databases.js';
 import { startBackend } from '../../dev/backend/startBackend.js';
-import { createShiftableClock } from '../../dev/shiftableClock.js';
-
-export const TUESDAY_10AM = Date.parse('2027-01-12T10:00:00Z');
+import {
+  createShiftableClock,
+  TUESDAY_10AM,
+} from '../../dev/shiftableClock.js';
 
 /**
  * Gives a test file the real server on a database of its own. Options are

@@ -8,3 +8,7 @@ export async function runCommand(work) {
     process.exit(1);
   }
 }
+
+/** Resolves with the signal's name at Ctrl-C or a service manager's stop. */
+export const untilStopped = () =>
+  new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));

@@ -1,0 +1,111 @@
+import { v4 as uuid } from 'uuid';
+import { MINUTE_MS, SECOND_MS } from '@zoneahead/core/time/units';
+import { oneAtATime } from '../utils/oneAtATime';
+import { toastProblem } from '../utils/toasts';
+import {
+  selectPendingWrites,
+  writeApplied,
+  writeQueued,
+  writeRefused,
+  writeWithdrawn,
+} from './slices/outbox';
+import { selectIsSignedIn } from './slices/session';
+
+// A write that crashes the server every time must not hold up the rest for ever.
+const CRASHES_BEFORE_SETTING_ASIDE = 8;
+
+/** Takes the outbox to the server in order. Its ids make a repeat harmless. */
+export function createCourier({ store, http, persistence }) {
+  const outcomes = new Map();
+  let appliedCount = 0;
+  let setbacks = [];
+  let retryTimer;
+  let isStopped = false;
+
+  const nextWrite = () =>
+    !isStopped &&
+    selectIsSignedIn(store.getState()) &&
+    selectPendingWrites(store.getState())[0];
+
+  async function send({ id, method, url, data }) {
+    try {
+      await persistence.flush();
+      if (nextWrite()?.id !== id) return {};
+      const headers = { 'Idempotency-Key': id };
+      const response = await http.asDriver({ method, url, data, headers });
+      return { isSent: true, reply: response.data };
+    } catch (fault) {
+      return { fault };
+    }
+  }
+
+  function isFinal({ kind, status }) {
+    if (kind === 'refused') return status !== 429 && status !== 401;
+    const crashes = setbacks.filter(fault => fault.status === 500);
+    return crashes.length >= CRASHES_BEFORE_SETTING_ASIDE;
+  }
+
+  function settle(write, outcome) {
+    const { reply, fault } = outcome;
+    const isAwaited = outcomes.has(write.id);
+    if (isAwaited) outcomes.set(write.id, outcome);
+    setbacks = [];
+    if (!fault) {
+      appliedCount += 1;
+      store.dispatch(writeApplied({ write, reply }));
+    } else if (isAwaited) {
+      store.dispatch(writeWithdrawn({ write }));
+    } else {
+      store.dispatch(writeRefused({ write, reason: fault.message }));
+      toastProblem(`${write.label}: ${fault.message}`);
+    }
+  }
+
+  function retryLater(fault) {
+    setbacks = [...setbacks, fault].slice(-CRASHES_BEFORE_SETTING_ASIDE);
+    const pauseMs = Math.min(MINUTE_MS, 2 ** setbacks.length * SECOND_MS);
+    retryTimer = setTimeout(deliver, pauseMs);
+  }
+
+  const deliver = oneAtATime(async () => {
+    clearTimeout(retryTimer);
+    for (let write = nextWrite(); write; write = nextWrite()) {
+      const outcome = await send(write);
+      if (nextWrite() !== write) continue;
+      if (outcome.fault && !isFinal(outcome.fault)) {
+        return retryLater(outcome.fault);
+      }
+      if (outcome.fault || outcome.isSent) settle(write, outcome);
+    }
+  });
+
+  function tellStillWaiting(id) {
+    if (!selectPendingWrites(store.getState()).some(w => w.id === id)) return;
+    toastProblem("Saved on this phone. We'll send it when we can.", () =>
+      deliver().then(() => tellStillWaiting(id)),
+    );
+  }
+
+  async function submit(description) {
+    const id = uuid();
+    outcomes.set(id, { isSent: false });
+    store.dispatch(writeQueued({ ...description, id }));
+    await deliver();
+    const outcome = outcomes.get(id);
+    outcomes.delete(id);
+    if (outcome.fault) throw outcome.fault;
+    await persistence.flush();
+    tellStillWaiting(id);
+    return outcome;
+  }
+
+  return {
+    submit,
+    deliver,
+    appliedCount: () => appliedCount,
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}

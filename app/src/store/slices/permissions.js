@@ -1,0 +1,37 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const slice = createSlice({
+  name: 'permissions',
+  // Each becomes granted, approximate (location only), undecided or blocked.
+  initialState: { location: null, notifications: null },
+  reducers: {
+    permissionRead(state, { payload: { name, status } }) {
+      state[name] = status;
+    },
+  },
+});
+
+const recording =
+  verb =>
+  name =>
+  async (dispatch, getState, { device }) => {
+    const status = await device.permissions[verb](name);
+    dispatch(slice.actions.permissionRead({ name, status }));
+    return status;
+  };
+
+export const askPermission = recording('request');
+
+export const checkPermissions = () => dispatch =>
+  Promise.all(
+    Object.keys(slice.getInitialState()).map(name =>
+      dispatch(recording('check')(name)),
+    ),
+  );
+
+export const selectPermissions = state => state.permissions;
+
+export const selectCanLocate = state =>
+  ['granted', 'approximate'].includes(state.permissions.location);
+
+export default slice.reducer;
