@@ -1,0 +1,112 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../../config/tokens';
+import { themedSheet } from '../../hooks/usePalette';
+import RoundButton from '../common/RoundButton';
+import Words from '../common/Words';
+import Column from './Column';
+import Row from './Row';
+
+const Backdrop = props => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessibilityLabel="Dismiss sheet"
+  />
+);
+
+// The library's own ground and handle call themselves sliders to screen readers.
+const Ground = ({ style }) => <View style={[style, useSheet().ground]} />;
+const Handle = () => <View style={useSheet().handle} />;
+
+/** A bottom sheet as tall as its content. Render it only while it is open. */
+export default function Sheet({ title, leading, onClose, children }) {
+  const styles = useSheet();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+  const [hasRisen, setHasRisen] = useState(false);
+  const close = hasRisen ? () => sheet.current.close() : onClose;
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  });
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + space.huge}
+          backdropComponent={Backdrop}
+          backgroundComponent={Ground}
+          handleComponent={Handle}
+          onChange={() => setHasRisen(true)}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column
+              gap="lg"
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + space.xl },
+              ]}
+            >
+              <Row gap="sm">
+                {leading}
+                <Column fill>
+                  <Words kind="heading" role="heading">
+                    {title}
+                  </Words>
+                </Column>
+                <RoundButton icon="close" label="Close" onPress={close} />
+              </Row>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const useSheet = themedSheet(palette => ({
+  ground: {
+    pointerEvents: 'none',
+    backgroundColor: palette.page,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 48,
+    height: 5,
+    margin: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: palette.line,
+  },
+  content: { paddingHorizontal: space.lg },
+}));

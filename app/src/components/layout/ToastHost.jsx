@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { radius, shadow, size, space } from '../../config/tokens';
+import { themedSheet, usePalette } from '../../hooks/usePalette';
+import { hideToast } from '../../utils/toasts';
+import ActionButton from '../common/ActionButton';
+import Glyph from '../common/Glyph';
+import Words from '../common/Words';
+import Column from './Column';
+import Row from './Row';
+
+function ToastCard({ message, icon, onRetry }) {
+  const styles = useSheet();
+  const { page } = usePalette();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Row role="status" style={styles.card}>
+      <Glyph name={icon} color={page} />
+      <Column fill>
+        <Words kind="strong" color={page}>
+          {message}
+        </Words>
+      </Column>
+      {onRetry && (
+        <ActionButton
+          label="Retry"
+          look="lime"
+          scale="small"
+          onPress={() => {
+            hideToast();
+            onRetry();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const CARDS = {
+  zoneAhead: ({ isVisible, props }) => isVisible && <ToastCard {...props} />,
+  // The library draws this type, unseen, until the first toast.
+  success: () => null,
+};
+
+export default function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  // Under the title bar, so that Back stays within reach.
+  return <Toast config={CARDS} topOffset={top + size.driveTouch} />;
+}
+
+const useSheet = themedSheet(palette => ({
+  card: {
+    width: '92%',
+    minHeight: size.driveTouch,
+    padding: space.sm,
+    paddingLeft: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: palette.text,
+    ...shadow.raised,
+  },
+}));

@@ -1,0 +1,37 @@
+import { useCallback, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { toastNetworkFault } from '../utils/toasts';
+
+const IDLE = { isBusy: false, fault: null };
+
+/**
+ * Runs a thunk for the driver. `run` never throws: it gives `{ ok, value }` or
+ * `{ ok, fault }`. A network fault also gets a toast whose Retry runs it again,
+ * so what follows success belongs in `onDone`.
+ */
+export function useTask(thunk, { onDone } = {}) {
+  const dispatch = useDispatch();
+  const [progress, setProgress] = useState(IDLE);
+  const latestOnDone = useRef();
+  latestOnDone.current = onDone;
+
+  const run = useCallback(
+    async function attempt(...args) {
+      setProgress({ isBusy: true, fault: null });
+      try {
+        const value = await dispatch(thunk(...args));
+        setProgress(IDLE);
+        latestOnDone.current?.(value);
+        return { ok: true, value };
+      } catch (fault) {
+        setProgress({ isBusy: false, fault });
+        toastNetworkFault(fault, () => attempt(...args));
+        return { ok: false, fault };
+      }
+    },
+    [dispatch, thunk],
+  );
+  const reset = useCallback(() => setProgress(IDLE), []);
+
+  return { ...progress, run, reset };
+}

@@ -1,0 +1,13 @@
+const PLATE_STYLES = [
+  /^([A-Z]{2}\d\d)([A-Z]{3})$/, // AB12 CDE, since 2001
+  /^([A-Z]\d{1,3})([A-Z]{3})$/, // A123 BCD
+  /^([A-Z]{3})(\d{1,3}[A-Z])$/, // ABC 123D
+  /^([A-Z]{1,3})(\d{1,4})$/, // dateless, and Northern Ireland
+  /^(\d{1,4})([A-Z]{1,3})$/,
+];
+
+/** Puts the space where a number plate has it. */
+export function formatRegistration(registration) {
+  const style = PLATE_STYLES.find(pattern => pattern.test(registration));
+  return style ? registration.replace(style, '$1 $2') : registration;
+}
