@@ -1,0 +1,3 @@
+export default function BrowserWebPage() {
+  return null;
+}

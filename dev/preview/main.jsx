@@ -1,0 +1,22 @@
+import { createRoot } from 'react-dom/client';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { startRuntime } from '../../app/src/startRuntime';
+import ZoneAhead from '../../app/src/ZoneAhead';
+import { prepareBrowser } from './browserSupport';
+import { createBrowserPhone } from './device/browserPhone';
+
+const [phone] = await Promise.all([createBrowserPhone(), prepareBrowser()]);
+const runtime = startRuntime({
+  device: phone.device,
+  clock: phone.clock,
+  settings: { apiUrl: '/api' },
+});
+
+// Browser tests steer the phone through this.
+window.phone = phone;
+
+createRoot(document.getElementById('root')).render(
+  <SafeAreaProvider>
+    <ZoneAhead runtime={runtime} />
+  </SafeAreaProvider>,
+);

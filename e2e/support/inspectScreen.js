@@ -1,0 +1,48 @@
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+const { SCREENSHOT_DIR, SCREENSHOT_WIDTHS = '390' } = process.env;
+const SETTLE_MS = 400;
+
+async function seriousFaults(page) {
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ iframes: false, resultTypes: ['violations'] }),
+  );
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
+    );
+}
+
+async function photograph(page, name) {
+  const usual = page.viewportSize();
+  for (const width of SCREENSHOT_WIDTHS.split(',').map(Number)) {
+    await page.setViewportSize({
+      width,
+      height: width < 360 ? 640 : usual.height,
+    });
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({
+      path: join(SCREENSHOT_DIR, `${name}-${width}.png`),
+    });
+  }
+  await page.setViewportSize(usual);
+}
+
+/**
+ * Checks what is on screen with axe, by day and by night. With SCREENSHOT_DIR
+ * set it also saves pictures, at each of SCREENSHOT_WIDTHS.
+ */
+export async function inspectScreen(page, name) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    if (SCREENSHOT_DIR) await photograph(page, `${name}-${colorScheme}`);
+    await expect
+      .poll(() => seriousFaults(page), `${name}, ${colorScheme}`)
+      .toEqual([]);
+  }
+}
