@@ -6,6 +6,7 @@ import { nearbyRoutes } from './stacks/nearbyRoutes';
 import { onboardingRoutes } from './stacks/onboardingRoutes';
 import { planRoutes } from './stacks/planRoutes';
 import { signInRoutes } from './stacks/signInRoutes';
+import { zoneRoutes } from './stacks/zoneRoutes';
 
 /** A route is `{ name, component, path }`; with a path, links can open it. */
 export const ROUTES_BY_STAGE = {
@@ -18,5 +19,6 @@ export const ROUTES_BY_STAGE = {
     ...garageRoutes,
     ...nearbyRoutes,
     ...planRoutes,
+    ...zoneRoutes,
   ],
 };

@@ -17,3 +17,9 @@ export const appResumed = createAction('lifecycle/appResumed');
 
 /** Signed in and online, after a start, a resume or a gap: time to refresh. */
 export const syncDue = createAction('lifecycle/syncDue');
+
+/** Drive mode has begun: `{ tripId, vehicleId, at }`. The ids may be null. */
+export const driveStarted = createAction('lifecycle/driveStarted');
+
+/** Drive mode has ended: `{ tripId, hasMoved, at }`. */
+export const driveEnded = createAction('lifecycle/driveEnded');
