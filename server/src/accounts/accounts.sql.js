@@ -33,3 +33,29 @@ export const findSession = (db, id) =>
 
 export const deleteSession = (db, refreshHash) =>
   db.query('DELETE FROM sessions WHERE refresh_hash = $1', [refreshHash]);
+
+/** Changes only the fields that `changes` holds. */
+export const updateProfile = (db, userId, changes) =>
+  db.query(
+    `UPDATE users SET
+       name = coalesce($2, name),
+       alert_distance_m = coalesce($3, alert_distance_m),
+       voice_alerts = coalesce($4, voice_alerts),
+       mot_lead_days = coalesce($5, mot_lead_days),
+       insurance_lead_days = coalesce($6, insurance_lead_days),
+       postcode = CASE WHEN $7 THEN $8 ELSE postcode END,
+       push_token = CASE WHEN $9 THEN $10 ELSE push_token END
+     WHERE id = $1`,
+    [
+      userId,
+      changes.name,
+      changes.alertDistanceM,
+      changes.voiceAlerts,
+      changes.motLeadDays,
+      changes.insuranceLeadDays,
+      changes.postcode !== undefined,
+      changes.postcode,
+      changes.pushToken !== undefined,
+      changes.pushToken,
+    ],
+  );
