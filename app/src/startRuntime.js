@@ -9,7 +9,6 @@ import { rootReducer } from './store/rootReducer';
 import { openStoredData, signInExpired } from './store/slices/session';
 import { watchDevice } from './store/watchers/watchDevice';
 import { watchDrive } from './store/watchers/watchDrive';
-import { watchFeedback } from './store/watchers/watchFeedback';
 import { watchGarage } from './store/watchers/watchGarage';
 import { watchNotices } from './store/watchers/watchNotices';
 import { watchPosition } from './store/watchers/watchPosition';
@@ -21,7 +20,6 @@ import { watchZoneTable } from './store/watchers/watchZoneTable';
 const WATCHERS = [
   watchDevice,
   watchDrive,
-  watchFeedback,
   watchGarage,
   watchNotices,
   watchPosition,

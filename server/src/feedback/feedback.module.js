@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { FeedbackController } from './feedback.controller.js';
 
-@Module({})
+@Module({ controllers: [FeedbackController] })
 export class FeedbackModule {}
