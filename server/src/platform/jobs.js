@@ -5,9 +5,11 @@ const RETRIES = { retryLimit: 5, retryDelay: 60, retryBackoff: true };
 /** Background jobs. A job can run twice, so its effect must be repeatable. */
 export class Jobs {
   #boss;
+  #database;
   #log;
 
   constructor(database, log) {
+    this.#database = database;
     this.#log = log;
     // Sharing our connections lets a job commit with the write that sent it.
     this.#boss = new PgBoss({
@@ -40,6 +42,16 @@ export class Jobs {
   /** A job about one driver carries `userId`, to be deleted with them. */
   send(name, data = {}, options = {}) {
     return this.#boss.send(name, data, options);
+  }
+
+  /** pg-boss deletes only by job id, so this goes to its tables. */
+  async forgetDriver(userId) {
+    for (const table of ['pgboss.job', 'pgboss.archive']) {
+      await this.#database.query(
+        `DELETE FROM ${table} WHERE data->>'userId' = $1`,
+        [userId],
+      );
+    }
   }
 
   stop() {

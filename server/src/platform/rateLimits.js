@@ -3,6 +3,8 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { formatDuration } from '@zoneahead/core/format/amounts';
 import { Refusal } from '../http/refusal.js';
 
+const keyOf = caller => createHash('sha256').update(caller).digest('base64url');
+
 /** Counts in PostgreSQL, so that a limit holds across server instances. */
 export class RateLimits {
   #database;
@@ -14,9 +16,8 @@ export class RateLimits {
 
   /** Spends one of `caller`'s tries under a `{ name, tries, seconds }` rule. */
   async spend(rule, caller) {
-    const key = createHash('sha256').update(caller).digest('base64url');
     try {
-      await this.#limiterFor(rule).consume(key);
+      await this.#limiterFor(rule).consume(keyOf(caller));
     } catch (outcome) {
       if (outcome.msBeforeNext === undefined) throw outcome;
       const retryAfterS = Math.ceil(outcome.msBeforeNext / 1000);
@@ -27,6 +28,19 @@ export class RateLimits {
         { retryAfterS },
       );
     }
+  }
+
+  /** Gives `caller` back all their tries under one rule. */
+  async restore(rule, caller) {
+    await this.#limiterFor(rule).delete(keyOf(caller));
+  }
+
+  /** Removes every count of these callers, whatever its rule. */
+  async forget(callers) {
+    await this.#database.query(
+      'DELETE FROM rate_limits WHERE right(key, $1) = ANY($2)',
+      [keyOf('').length, callers.map(keyOf)],
+    );
   }
 
   #limiterFor({ name, tries, seconds }) {
