@@ -2,11 +2,12 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../config/tokens';
+import { useBackButton } from '../../hooks/useBackButton';
 import { themedSheet } from '../../hooks/usePalette';
 import RoundButton from '../common/RoundButton';
 import Words from '../common/Words';
@@ -34,14 +35,7 @@ export default function Sheet({ title, leading, onClose, children }) {
   const [hasRisen, setHasRisen] = useState(false);
   const close = hasRisen ? () => sheet.current.close() : onClose;
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  });
+  useBackButton(close);
 
   return (
     <Portal>
