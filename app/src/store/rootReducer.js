@@ -9,6 +9,7 @@ import { scheduledNotices, toldNotices } from './slices/notices';
 import onboarding from './slices/onboarding';
 import outbox from './slices/outbox';
 import permissions from './slices/permissions';
+import places from './slices/places';
 import position from './slices/position';
 import preferences from './slices/preferences';
 import profile from './slices/profile';
@@ -26,6 +27,7 @@ export const ACCOUNT_SLICES = {
   feedback,
   garage,
   outbox,
+  places,
   preferences,
   profile,
   toldNotices,

@@ -1,0 +1,51 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { LONGEST_SEARCH } from '@zoneahead/core/schemas/place';
+import { radius, space } from '../../config/tokens';
+import { useFootRoom } from '../../hooks/useFootRoom';
+
+const LABEL = 'Town, street, station or postcode';
+
+/** The search box, with whatever it finds scrolling beneath it. */
+export default function SearchPage({ text, onChangeText, children }) {
+  const footRoom = { paddingBottom: useFootRoom() };
+  const clearButton = (
+    <TextInput.Icon
+      icon="close"
+      accessibilityLabel="Clear search"
+      onPress={() => onChangeText('')}
+    />
+  );
+  return (
+    <>
+      <TextInput
+        autoFocus
+        mode="outlined"
+        label={LABEL}
+        aria-label={LABEL}
+        value={text}
+        maxLength={LONGEST_SEARCH}
+        autoCorrect={false}
+        autoComplete="off"
+        autoCapitalize="words"
+        enterKeyHint="search"
+        right={text ? clearButton : null}
+        style={styles.box}
+        outlineStyle={styles.outline}
+        onChangeText={onChangeText}
+      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, footRoom]}
+      >
+        {children}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { marginHorizontal: space.lg, marginBottom: space.xs },
+  outline: { borderRadius: radius.md },
+  content: { gap: space.xl, padding: space.lg, paddingTop: space.md },
+});

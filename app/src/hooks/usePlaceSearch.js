@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { SHORTEST_SEARCH } from '@zoneahead/core/schemas/place';
+import {
+  labelPoint,
+  locateRoughly,
+  placePicked,
+  recentsCleared,
+  searchPlaces,
+  selectRecentPlaces,
+} from '../store/slices/places';
+import { useRemote } from './useRemote';
+import { useTask } from './useTask';
+
+const TYPING_PAUSE_MS = 180;
+
+/** Matches for `typed`, asked for at each pause in typing. */
+export function usePlaceSearch(typed) {
+  const text = typed.trim();
+  const [asked, setAsked] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setAsked(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const near = useRemote(locateRoughly).data ?? null;
+  const { data, fault, isLoading, retry } = useRemote(
+    searchPlaces,
+    asked.length >= SHORTEST_SEARCH ? { text: asked, near } : null,
+  );
+  return {
+    isSearching: text.length >= SHORTEST_SEARCH,
+    isLoading: isLoading || asked !== text,
+    matches: data ?? [],
+    near,
+    fault,
+    retry,
+  };
+}
+
+export function useRecentPlaces() {
+  const dispatch = useDispatch();
+  return {
+    recents: useSelector(selectRecentPlaces),
+    remember: place => dispatch(placePicked(place)),
+    clear: () => dispatch(recentsCleared()),
+  };
+}
+
+export const usePointLabel = onDone => useTask(labelPoint, { onDone });
