@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ReminderRound } from './reminderRound.js';
 
-@Module({})
+@Module({ providers: [ReminderRound] })
 export class RemindersModule {}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatRegistration } from '@zoneahead/core/format/registration';
+import { vehicleName } from '@zoneahead/core/vehicles/kinds';
+import { useGarage } from '../../hooks/useGarage';
+import ActionButton from '../common/ActionButton';
+import Glyph from '../common/Glyph';
+import MenuRow from '../common/MenuRow';
+import RowGroup from '../common/RowGroup';
+import Words from '../common/Words';
+import Sheet from '../layout/Sheet';
+import { CATEGORY_ICONS } from './vehicleLooks';
+
+/** `value` is a vehicle's id. A pick calls `onChange(id)`, then `onClose()`. */
+export default function VehiclePicker({ value, onChange, onClose }) {
+  const navigation = useNavigation();
+  const { vehicles } = useGarage();
+  return (
+    <Sheet title="Choose a vehicle" onClose={onClose}>
+      {vehicles.length ? (
+        <RowGroup role="radiogroup" aria-label="Vehicle">
+          {vehicles.map(vehicle => (
+            <MenuRow
+              key={vehicle.id}
+              role="radio"
+              aria-checked={vehicle.id === value}
+              icon={CATEGORY_ICONS[vehicle.category]}
+              title={vehicleName(vehicle)}
+              detail={formatRegistration(vehicle.registration)}
+              trailing={
+                <Glyph
+                  name={
+                    vehicle.id === value ? 'check-circle' : 'circle-outline'
+                  }
+                  size={24}
+                />
+              }
+              onPress={() => {
+                onChange(vehicle.id);
+                onClose();
+              }}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        <Words muted kind="lead">
+          Charges depend on what you drive. Add your vehicle to see its own
+          prices.
+        </Words>
+      )}
+      <ActionButton
+        label="Add a vehicle"
+        icon="plus"
+        look="tonal"
+        onPress={() => {
+          onClose();
+          navigation.navigate('AddVehicle');
+        }}
+      />
+    </Sheet>
+  );
+}

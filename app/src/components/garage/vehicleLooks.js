@@ -1,0 +1,9 @@
+export const CATEGORY_ICONS = {
+  car: 'car-hatchback',
+  van: 'van-utility',
+  motorcycle: 'motorbike',
+  taxi: 'taxi',
+  minibus: 'van-passenger',
+  hgv: 'truck',
+  bus: 'bus',
+};

@@ -1,0 +1,66 @@
+import { array, boolean, object, string } from 'yup';
+import { CATEGORIES, FUEL_TYPES } from '../vehicles/kinds.js';
+import { dateField, idField, textField, wholeNumberField } from './fields.js';
+
+const MOST_EXEMPTIONS = 500;
+
+const registration = string()
+  .typeError('Enter the registration')
+  .transform(text =>
+    typeof text === 'string' ? text.replace(/\s/g, '').toUpperCase() : text,
+  )
+  .required('Enter the registration')
+  .matches(/^[A-Z0-9]{2,8}$/, {
+    message: 'Use 2 to 8 letters and numbers, like AB12 CDE',
+    excludeEmptyString: true,
+  });
+
+const choice = (values, message) => string().oneOf(values, message);
+const flag = () => boolean().typeError('Choose yes or no');
+
+const motoringDate = () =>
+  dateField()
+    .nullable()
+    .test(
+      'motoring-era',
+      'Check the year',
+      date => date == null || (date > '1880' && date < '2100'),
+    );
+
+/** All that a driver can change once a vehicle is in the garage. */
+export const vehicleChangeRules = object({
+  make: textField(60),
+  model: textField(80),
+  fuelType: choice(FUEL_TYPES, 'Choose the fuel'),
+  hybridFuel: choice(['petrol', 'diesel'], 'Choose the engine').nullable(),
+  firstUsedDate: motoringDate(),
+  motExpiry: motoringDate(),
+  category: choice(CATEGORIES, 'Choose the type of vehicle'),
+  nickname: textField(40)
+    .nullable()
+    .transform(text => (text === '' ? null : text)),
+  insuranceExpiry: motoringDate(),
+  euroStandard: wholeNumberField(1, 7).nullable(),
+  zoneCompliant: flag().nullable(),
+  autoPay: flag(),
+  historicTaxClass: flag(),
+  exemptZoneIds: array(textField(80).required()).max(MOST_EXEMPTIONS),
+  motReminders: flag(),
+  insuranceReminders: flag(),
+});
+
+export const vehicleFormRules = vehicleChangeRules.shape({
+  fuelType: vehicleChangeRules.fields.fuelType.required('Choose the fuel'),
+  category: vehicleChangeRules.fields.category.required(
+    'Choose the type of vehicle',
+  ),
+});
+
+export const newVehicleRules = vehicleFormRules.shape({
+  id: idField().required(),
+  registration,
+  lookupStatus: choice(['ok', 'pending', 'manual']).default('manual'),
+  firstMotDue: motoringDate(),
+});
+
+export const plateRules = object({ reg: registration });
