@@ -1,0 +1,62 @@
+import CheapRuler from 'cheap-ruler';
+import { createEdgeTree } from './edgeTree.js';
+
+/**
+ * Answers questions about one GeoJSON Polygon or MultiPolygon. Its edges are
+ * indexed when first needed, so a zone that the car never nears costs nothing.
+ */
+export function createBoundary({ type, coordinates }) {
+  const parts = type === 'Polygon' ? [coordinates] : coordinates;
+  const { west, south, east, north } = boxAround(parts);
+  const ruler = new CheapRuler((south + north) / 2, 'meters');
+  const { kx, ky } = ruler;
+  let edgeTree;
+  const edges = () => (edgeTree ??= createEdgeTree(parts, ruler));
+
+  /** Never more than the distance to the zone itself, and far cheaper. */
+  function metresToBox({ lat, lng }) {
+    const eastM = Math.max(west - lng, 0, lng - east) * kx;
+    const northM = Math.max(south - lat, 0, lat - north) * ky;
+    return Math.sqrt(eastM * eastM + northM * northM);
+  }
+
+  const missesBox = (from, to) =>
+    (from.lat < south && to.lat < south) ||
+    (from.lat > north && to.lat > north) ||
+    (from.lng < west && to.lng < west) ||
+    (from.lng > east && to.lng > east);
+
+  return {
+    metresToBox,
+    contains: point =>
+      !missesBox(point, point) &&
+      edges().contains(point.lng * kx, point.lat * ky),
+    /** `{ distanceM, eastM, northM }` from the point to the nearest edge. */
+    nearestEdge: ({ lat, lng }) => edges().nearest(lng * kx, lat * ky),
+    /** Where a straight line meets the edge, as rising shares of its length. */
+    crossings: (from, to) =>
+      missesBox(from, to)
+        ? []
+        : edges().crossings(
+            from.lng * kx,
+            from.lat * ky,
+            to.lng * kx,
+            to.lat * ky,
+          ),
+  };
+}
+
+function boxAround(parts) {
+  const box = { west: 180, south: 90, east: -180, north: -90 };
+  for (const [shell] of parts) {
+    for (let i = 0; i < shell.length; i++) {
+      const lng = shell[i][0];
+      const lat = shell[i][1];
+      if (lng < box.west) box.west = lng;
+      if (lng > box.east) box.east = lng;
+      if (lat < box.south) box.south = lat;
+      if (lat > box.north) box.north = lat;
+    }
+  }
+  return box;
+}
