@@ -9,7 +9,8 @@ export const EXPIRED_LEAD = -1;
 
 /**
  * Every reminder for a vehicle's dates, past or not, as `{ kind, basis,
- * dueDate, leadDays, fireAt, isMuted }`. `profile` holds the lead days.
+ * dueDate, leadDays, fireAt, isMuted, showIfMissed }`. The lead days come from
+ * the driver's `profile`.
  */
 export const planReminders = (vehicle, profile) =>
   dueDatesOf(vehicle)
@@ -22,5 +23,7 @@ export const planReminders = (vehicle, profile) =>
           leadDays,
           fireAt: londonTime(addDays(due.dueDate, -leadDays), REMINDER_CLOCK),
           isMuted: !vehicle[`${due.kind}Reminders`],
+          // An expiry is worth telling late; "due in 7 days" would be untrue.
+          showIfMissed: leadDays === EXPIRED_LEAD,
         })),
     );

@@ -1,7 +1,4 @@
-import {
-  EXPIRED_LEAD,
-  planReminders,
-} from '@zoneahead/core/vehicles/reminders';
+import { planReminders } from '@zoneahead/core/vehicles/reminders';
 import { listVehicles, lockGarage } from '../vehicles/vehicles.sql.js';
 import { storePlan } from './reminders.sql.js';
 
@@ -13,8 +10,7 @@ function toRow(vehicleId, reminder, now) {
     vehicleId,
     fireAt: new Date(reminder.fireAt),
     state: reminder.isMuted ? 'dismissed' : progress,
-    // The phone shows an expiry however late it learns of it, but not a warning.
-    isMissed: isPast && reminder.leadDays !== EXPIRED_LEAD,
+    isMissed: isPast && !reminder.showIfMissed,
   };
 }
 

@@ -1,3 +1,28 @@
-const NONE = [];
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { planReminders } from '@zoneahead/core/vehicles/reminders';
+import { wordReminder } from '@zoneahead/core/vehicles/reminderWording';
+import { selectGarage } from '../slices/garage';
+import { selectProfile } from '../slices/profile';
 
-export const selectDeadlineNotices = () => NONE;
+const toNotice = (vehicle, reminder) => ({
+  id: [reminder.kind, vehicle.id, reminder.dueDate, reminder.leadDays].join(
+    '/',
+  ),
+  ...wordReminder(vehicle, reminder),
+  fireAt: reminder.fireAt,
+  link: `zoneahead://vehicle/${vehicle.id}`,
+  showIfMissed: reminder.showIfMissed,
+});
+
+// Remembered for each vehicle, so that editing one does not replan the rest.
+const noticesFor = weakMapMemoize((vehicle, profile) =>
+  planReminders(vehicle, profile)
+    .filter(reminder => !reminder.isMuted)
+    .map(reminder => toNotice(vehicle, reminder)),
+);
+
+export const selectDeadlineNotices = createSelector(
+  [selectGarage, selectProfile],
+  (vehicles, profile) =>
+    profile ? vehicles.flatMap(vehicle => noticesFor(vehicle, profile)) : [],
+);
