@@ -11,3 +11,5 @@ export const ZONE_CATALOGUE = [
   ...SCOTTISH_ZONES,
   ...LOCAL_ZONES,
 ].map(withZoneDefaults);
+
+export const ZONE_IDS = ZONE_CATALOGUE.map(zone => zone.id);

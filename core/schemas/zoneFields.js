@@ -1,0 +1,27 @@
+import { array, boolean, object } from 'yup';
+import { textField, wholeNumberField } from './fields.js';
+
+export const NEEDED = 'This is required';
+
+/** Refuses unknown keys, since a misspelt one would silently change a price. */
+export const record = fields =>
+  object(fields)
+    .default(undefined)
+    .typeError('Give an object')
+    .exact('Not a field: ${properties}');
+
+/** An overlong list is refused by its length, without checking every item. */
+export const listUpTo = (most, item) =>
+  array(item)
+    .transform(list => (Array.isArray(list) ? list.slice(0, most + 1) : list))
+    .typeError('Give a list')
+    .required(NEEDED)
+    .max(most, 'List at most ${max}');
+
+export const choice = values =>
+  textField(20).oneOf(values, `Use one of ${values.join(', ')}`);
+
+export const flag = () => boolean().typeError('Enter true or false');
+
+export const pence = () =>
+  wholeNumberField(0, 1_000_000).integer('Enter whole pence, such as 1250');

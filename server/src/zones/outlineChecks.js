@@ -1,0 +1,85 @@
+import { bbox } from '@turf/bbox';
+import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
+import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
+import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
+import { formatCount } from '@zoneahead/core/format/amounts';
+import { isInUkBounds } from '@zoneahead/core/geometry/uk';
+
+const MOST_POINTS = 100_000;
+
+/** A fault in a boundary, worded for whoever supplied it. */
+export class OutlineFault extends Error {}
+
+export const toJsts = geometry =>
+  new GeoJSONReader(new GeometryFactory()).read(geometry);
+
+const isListOf = (isItem, least) => list =>
+  Array.isArray(list) && list.length >= least && list.every(isItem);
+const isPosition = at =>
+  Array.isArray(at) && Number.isFinite(at[0]) && Number.isFinite(at[1]);
+const isPolygon = isListOf(isListOf(isPosition, 4), 1);
+
+function findPolygons(geoJson) {
+  if (Array.isArray(geoJson)) return geoJson.flatMap(findPolygons);
+  if (geoJson?.type === 'Polygon') return [geoJson.coordinates];
+  if (geoJson?.type === 'MultiPolygon') return [geoJson.coordinates].flat();
+  const inner = geoJson?.features ?? geoJson?.geometries ?? geoJson?.geometry;
+  return inner ? findPolygons(inner) : [];
+}
+
+export const mapPositions = (parts, change) =>
+  parts.map(rings => rings.map(ring => ring.map(at => change(at))));
+
+/** The rings of every polygon in any GeoJSON, without heights. */
+export function polygonsIn(geoJson) {
+  const found = findPolygons(geoJson);
+  if (!found.length) {
+    throw new OutlineFault('It holds no GeoJSON Polygon or MultiPolygon');
+  }
+  if (!found.every(isPolygon)) {
+    throw new OutlineFault('Each ring needs four or more pairs of numbers');
+  }
+  if (found.flat(2).length > MOST_POINTS) {
+    throw new OutlineFault(`It has over ${formatCount(MOST_POINTS)} points`);
+  }
+  const parts = mapPositions(found, ([x, y]) => [x, y]);
+  if (parts.flat().some(ring => String(ring[0]) !== String(ring.at(-1)))) {
+    throw new OutlineFault('Each ring must end at its first point');
+  }
+  return parts;
+}
+
+export function requireInUk(parts) {
+  const stray = parts.flat(2).find(([lng, lat]) => !isInUkBounds({ lat, lng }));
+  if (!stray) return;
+  const [lat, lng] = stray;
+  throw new OutlineFault(
+    isInUkBounds({ lat, lng })
+      ? 'Its points are latitude first; GeoJSON puts longitude first'
+      : `The point [${stray.join(', ')}] is outside the UK`,
+  );
+}
+
+/** An uploaded boundary as a valid MultiPolygon, or an OutlineFault. */
+export function checkOutline(geoJson) {
+  const outline = { type: 'MultiPolygon', coordinates: polygonsIn(geoJson) };
+  requireInUk(outline.coordinates);
+  const flaw = new IsValidOp(toJsts(outline)).getValidationError();
+  if (flaw) {
+    const { x, y } = flaw.getCoordinate();
+    throw new OutlineFault(
+      `${flaw.getMessage()} at [${x.toFixed(6)}, ${y.toFixed(6)}]`,
+    );
+  }
+  return outline;
+}
+
+export function boundsHold(outline, { lat, lng }) {
+  const [west, south, east, north] = bbox(outline);
+  return west <= lng && lng <= east && south <= lat && lat <= north;
+}
+
+export function middleOf(outline) {
+  const [west, south, east, north] = bbox(outline);
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}

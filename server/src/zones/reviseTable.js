@@ -1,0 +1,101 @@
+import { isDeepStrictEqual } from 'node:util';
+import { ValidationError } from 'yup';
+import { uploadedZoneRules, zoneRules } from '@zoneahead/core/schemas/zone';
+import { withZoneDefaults } from '@zoneahead/core/zones/zoneDefaults';
+import { Refusal } from '../http/refusal.js';
+import { applyEdit, applyImport, isSameZone } from './corrections.js';
+import {
+  boundsHold,
+  checkOutline,
+  middleOf,
+  OutlineFault,
+} from './outlineChecks.js';
+
+const MOST_FAULTS_NAMED = 20;
+const NO_ZONE = withZoneDefaults({ charges: [], editedFields: [] });
+
+const faultIn = (field, message) => new ValidationError(message, null, field);
+
+const outdated = subject =>
+  new Refusal(
+    409,
+    'outdated',
+    `${subject} Fetch GET /admin/zones and make your change again.`,
+  );
+
+function invalid(faults) {
+  const fields = Object.fromEntries(faults.slice(0, MOST_FAULTS_NAMED));
+  return new Refusal(400, 'invalid', faults[0].join(': '), { fields });
+}
+
+function placeZone({ polygon: given, centre }, stored) {
+  const isKnownGood =
+    given === null || isDeepStrictEqual(given, stored?.polygon);
+  const polygon = isKnownGood ? given : checkOutline(given);
+  if (!polygon && !centre) {
+    throw faultIn('polygon', 'Give a polygon, or a centre until you have one');
+  }
+  const isCentred = centre && (!polygon || boundsHold(polygon, centre));
+  return { polygon, centre: isCentred ? centre : middleOf(polygon) };
+}
+
+/** A field that the upload leaves out keeps its stored value. */
+function completeZone(given, stored) {
+  const { version, updatedAt, editedFields, ...fields } = withZoneDefaults({
+    ...stored,
+    ...given,
+  });
+  const zone = zoneRules.validateSync(fields, { abortEarly: false });
+  return { ...fields, ...zone, ...placeZone(zone, stored) };
+}
+
+function faultsOf(error, label) {
+  if (error instanceof OutlineFault) {
+    return [[`${label}.polygon`, error.message]];
+  }
+  if (!ValidationError.isError(error)) throw error;
+  return (error.inner.length ? error.inner : [error]).map(
+    ({ path, message }) => [path ? `${label}.${path}` : label, message],
+  );
+}
+
+/** The zones that an upload changes and removes, or a Refusal. */
+export function reviseTable(table, upload, today) {
+  if (upload.version !== table.version) {
+    throw outdated(
+      `This was made from version ${upload.version}, but the table is at ${table.version}.`,
+    );
+  }
+  const storedZones = new Map(table.zones.map(zone => [zone.id, zone]));
+  const named = new Set(upload.remove);
+
+  function revise(given) {
+    const { id, version, editedFields } = uploadedZoneRules.validateSync(given);
+    if (named.has(id)) throw faultIn('id', 'This zone is in the upload twice');
+    named.add(id);
+    const stored = storedZones.get(id);
+    if (version != null && version < stored?.version) {
+      throw outdated(`${id} has changed since its version ${version}.`);
+    }
+    const zone = completeZone(given, stored);
+    const revised = upload.isImport
+      ? applyImport(stored, zone)
+      : applyEdit(stored ?? NO_ZONE, zone, { stillHeld: editedFields, today });
+    return stored && isSameZone(stored, revised) ? [] : [revised];
+  }
+
+  const faults = upload.remove
+    .filter(id => !storedZones.has(id))
+    .map(id => [`remove.${id}`, 'There is no such zone']);
+  const changed = upload.zones.flatMap((given, place) => {
+    try {
+      return revise(given);
+    } catch (error) {
+      const isNamed = uploadedZoneRules.fields.id.isValidSync(given.id);
+      faults.push(...faultsOf(error, isNamed ? given.id : `zones[${place}]`));
+      return [];
+    }
+  });
+  if (faults.length) throw invalid(faults);
+  return { changed, removed: upload.remove };
+}
