@@ -62,10 +62,10 @@ export function describePayBy({ pence, payBy, rise, isAutoPaid }, now) {
 /** The deadline with no journey in mind, or null where the zone states none. */
 export function describePayPeriod({ payWithinHours, payWithinDays }) {
   if (payWithinHours) {
-    return `Within ${countOf(payWithinHours, 'hour')} of entering`;
+    return `Pay within ${countOf(payWithinHours, 'hour')} of entering`;
   }
   if (payWithinDays === null) return null;
   return payWithinDays
-    ? `Midnight, ${countOf(payWithinDays, 'day')} after travel`
-    : 'Midnight on the day of travel';
+    ? `Pay by midnight ${countOf(payWithinDays, 'day')} after you drive`
+    : 'Pay by midnight on the day you drive';
 }

@@ -12,13 +12,18 @@ export const CATEGORY_PLURALS = {
   bus: 'buses',
 };
 
-/** The charges or discounts that hold for a category on a date. */
-export const inForce = (rules, category, date) =>
+const inForce = (rules, category, date) =>
   rules.filter(
     ({ vehicleCategory, validFrom, validTo }) =>
       vehicleCategory === category &&
       (validFrom ?? date) <= date &&
       date <= (validTo ?? date),
+  );
+
+/** The rules that can charge or ban a category on a date. */
+export const chargesOn = (zone, category, date) =>
+  inForce(zone.charges, category, date).filter(
+    rule => zone.prohibits || rule.amountPence > 0,
   );
 
 function findExemption(zone, vehicle) {
@@ -81,9 +86,7 @@ export function tariffOn(zone, vehicle, date) {
     reason,
   });
   const category = categoryOf(vehicle);
-  const rules = inForce(zone.charges, category, date).filter(
-    rule => zone.prohibits || rule.amountPence > 0,
-  );
+  const rules = chargesOn(zone, category, date);
   if (!rules.length) {
     return notApplying(`It does not apply to ${CATEGORY_PLURALS[category]}.`);
   }

@@ -1,0 +1,50 @@
+import { useMinute } from '../../hooks/useMinute';
+import LinkButton from '../common/LinkButton';
+import Notice from '../common/Notice';
+import Column from '../layout/Column';
+import HoursCard from './HoursCard';
+import PayingSection from './PayingSection';
+import RuleSections from './RuleSections';
+import SmallPrint from './SmallPrint';
+import VerdictCard from './VerdictCard';
+import { NOT_COVERED, zoneVerdict } from './zoneVerdict';
+
+/** Everything about a zone, leading with what it means for `vehicle` now. */
+export default function ZoneDetails({ zone, vehicle }) {
+  const now = useMinute();
+  const verdict = zoneVerdict(zone, vehicle, now);
+  const shown = { zone, vehicle, verdict, now };
+  const officialUrl = zone.checkerUrl ?? zone.paymentUrl;
+  return (
+    <Column gap="xxl">
+      <Column>
+        {!zone.polygon && (
+          <Notice
+            tone="caution"
+            icon={NOT_COVERED.icon}
+            title={NOT_COVERED.badge}
+            message="We don't have this zone's boundary, so we can't warn you about it or add it to a trip's total. Watch for its signs."
+          />
+        )}
+        <VerdictCard {...shown} />
+        <HoursCard {...shown} />
+      </Column>
+      {verdict.applies && <PayingSection {...shown} />}
+      <RuleSections {...shown} />
+      <Column>
+        {officialUrl && (
+          <LinkButton label="Check the rules" url={officialUrl} />
+        )}
+        {zone.isSample && (
+          <Notice
+            tone="neutral"
+            icon="vector-polyline-edit"
+            title="Sample outline"
+            message="This boundary is a sketch, not the official one. Don't rely on it on the road."
+          />
+        )}
+        <SmallPrint zone={zone} />
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { formatMetres, formatPence } from '@zoneahead/core/format/amounts';
+import { describeStatus } from '@zoneahead/core/zones/hoursWording';
+import { useMinute } from '../../hooks/useMinute';
+import MenuRow from '../common/MenuRow';
+import Pill from '../common/Pill';
+import Words from '../common/Words';
+import ZoneRoundel from '../common/ZoneRoundel';
+import Column from '../layout/Column';
+import { NOT_COVERED, zoneVerdict } from './zoneVerdict';
+
+const describeDistance = metres =>
+  metres === 0
+    ? 'You are inside'
+    : `${formatMetres(Math.max(metres, 10))} away`;
+
+function footnoteFor(zone, { outcome, applies, dailyPence, isUnconfirmed }) {
+  if (!zone.polygon || !applies) return null;
+  if (outcome === 'free') {
+    return zone.prohibits ? 'then no entry' : `then ${formatPence(dailyPence)}`;
+  }
+  if (isUnconfirmed) return 'unconfirmed';
+  return outcome === 'charge' ? 'estimate' : null;
+}
+
+/** A row of a RowGroup. A `distanceM` of 0 means that the driver is inside. */
+export default function ZoneRow({ zone, vehicle, distanceM, onPress }) {
+  const now = useMinute();
+  const verdict = zoneVerdict(zone, vehicle, now);
+  const { tone, badge } = zone.polygon ? verdict : NOT_COVERED;
+  const footnote = footnoteFor(zone, verdict);
+  const status = describeStatus(zone, now);
+  return (
+    <MenuRow
+      leading={<ZoneRoundel type={zone.type} />}
+      title={zone.name}
+      detail={
+        distanceM == null ? status : `${describeDistance(distanceM)}\n${status}`
+      }
+      trailing={
+        <Column gap={null} style={styles.verdict}>
+          <Pill
+            solid={Boolean(zone.polygon) && verdict.outcome !== 'free'}
+            tone={tone}
+            label={badge}
+            style={styles.badge}
+          />
+          {footnote && (
+            <Words muted kind="caption">
+              {footnote}
+            </Words>
+          )}
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { alignItems: 'flex-end', maxWidth: '40%' },
+  badge: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,15 @@
+import ZoneRoundel from '../common/ZoneRoundel';
+import Sheet from '../layout/Sheet';
+import ZoneDetails from './ZoneDetails';
+
+export default function ZoneSheet({ zone, vehicle, onClose }) {
+  return (
+    <Sheet
+      title={zone.name}
+      leading={<ZoneRoundel type={zone.type} size={44} />}
+      onClose={onClose}
+    >
+      <ZoneDetails zone={zone} vehicle={vehicle} />
+    </Sheet>
+  );
+}
