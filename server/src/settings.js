@@ -37,6 +37,9 @@ const RULES = object({
   FUEL_FINDER_CLIENT_ID: required(),
   FUEL_FINDER_CLIENT_SECRET: required(),
   VALHALLA_URL: address(),
+  OPEN_NAMES_URL: address().default(
+    'https://api.os.uk/downloads/v1/products/OpenNames/downloads?area=GB&format=CSV&redirect',
+  ),
 });
 
 /** Checks the named variables, or all. DATABASE_URL becomes `databaseUrl`. */

@@ -1,0 +1,74 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { metresBetween } from '@zoneahead/core/geometry/distance';
+import { LONGEST_LABEL } from '@zoneahead/core/schemas/place';
+import { Database } from '../platform/database.js';
+import { nameKey } from './nameWords.js';
+import {
+  findByProbes,
+  findNearestSettlement,
+  findSimilarTowns,
+  skipQueryCompiler,
+} from './places.sql.js';
+import { plainProbes, typoProbes } from './searchProbes.js';
+
+const MOST_MATCHES = 10;
+const NEIGHBOURHOOD_M = 15_000;
+
+function toMatch({ id, kind, name, area, lat, lng }) {
+  const [locality] = area.split(', ');
+  const needsLocality = locality && ['street', 'postcode'].includes(kind);
+  const label = needsLocality ? `${name}, ${locality}` : name;
+  return {
+    id,
+    kind,
+    name,
+    area,
+    lat,
+    lng,
+    label: label.slice(0, LONGEST_LABEL),
+  };
+}
+
+const bestOf = places =>
+  places
+    .sort((a, b) => b.score - a.score)
+    .filter(({ id }, rank) => places.findIndex(p => p.id === id) === rank)
+    .slice(0, MOST_MATCHES);
+
+@Injectable()
+@Dependencies(Database)
+export class PlacesService {
+  constructor(database) {
+    this.database = database;
+  }
+
+  search({ text, near }) {
+    return this.database.transaction(async () => {
+      await skipQueryCompiler(this.database);
+      return bestOf(await this.candidates(text, near)).map(toMatch);
+    });
+  }
+
+  /** Reads the text more loosely only while too little has been found. */
+  async candidates(text, near) {
+    const db = this.database;
+    const key = nameKey(text);
+    const options = { near, limit: MOST_MATCHES };
+    const plain = await findByProbes(db, plainProbes(text), options);
+    const isOnlyAStart = ({ name }) =>
+      nameKey(name) !== key && nameKey(name).startsWith(key);
+    if (plain.length === MOST_MATCHES || !plain.every(isOnlyAStart)) {
+      return plain;
+    }
+    const loose = { ...options, isLoose: true };
+    const found = plain.concat(await findByProbes(db, typoProbes(text), loose));
+    return found.length ? found : findSimilarTowns(db, key, options);
+  }
+
+  async nameNear(position) {
+    const nearest = await findNearestSettlement(this.database, position);
+    const isNear =
+      nearest && metresBetween(position, nearest) < NEIGHBOURHOOD_M;
+    return isNear ? nearest.name : null;
+  }
+}
