@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectZoneIndex, selectZones } from '../store/slices/zoneTable';
+import {
+  refreshZoneTable,
+  selectZoneIndex,
+  selectZones,
+} from '../store/slices/zoneTable';
+import { useRemote } from './useRemote';
 
 export function useZones() {
   const zones = useSelector(selectZones);
@@ -15,3 +20,6 @@ export function useZones() {
     [zones, index],
   );
 }
+
+/** Asks for the table now, for a screen that has none to show. */
+export const useZoneDownload = () => useRemote(refreshZoneTable);

@@ -1,1 +1,5 @@
-export const zoneRoutes = [];
+import ZoneDirectory from '../../screens/Zones/ZoneDirectory';
+
+export const zoneRoutes = [
+  { name: 'ZoneDirectory', component: ZoneDirectory, path: 'zones' },
+];
