@@ -11,7 +11,6 @@ import { watchDevice } from './store/watchers/watchDevice';
 import { watchDrive } from './store/watchers/watchDrive';
 import { watchGarage } from './store/watchers/watchGarage';
 import { watchNotices } from './store/watchers/watchNotices';
-import { watchPosition } from './store/watchers/watchPosition';
 import { watchProfile } from './store/watchers/watchProfile';
 import { watchTrips } from './store/watchers/watchTrips';
 import { watchZoneTable } from './store/watchers/watchZoneTable';
@@ -22,7 +21,6 @@ const WATCHERS = [
   watchDrive,
   watchGarage,
   watchNotices,
-  watchPosition,
   watchProfile,
   watchTrips,
   watchZoneTable,

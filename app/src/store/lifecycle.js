@@ -21,5 +21,5 @@ export const syncDue = createAction('lifecycle/syncDue');
 /** Drive mode has begun: `{ tripId, vehicleId, at }`. The ids may be null. */
 export const driveStarted = createAction('lifecycle/driveStarted');
 
-/** Drive mode has ended: `{ tripId, hasMoved, at }`. */
+/** Drive mode has ended: `{ tripId, hasMoved, at, summary }`. */
 export const driveEnded = createAction('lifecycle/driveEnded');

@@ -22,6 +22,17 @@ const recording =
 
 export const askPermission = recording('request');
 
+/** Asks, and opens Settings when the system will no longer ask the driver. */
+export const obtainPermission =
+  name =>
+  async (dispatch, getState, { device }) => {
+    const before = getState().permissions[name];
+    const after = await dispatch(askPermission(name));
+    if (after === before && ['blocked', 'approximate'].includes(after)) {
+      await device.permissions.openSettings();
+    }
+  };
+
 export const checkPermissions = () => dispatch =>
   Promise.all(
     Object.keys(slice.getInitialState()).map(name =>

@@ -1,7 +1,34 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { watchFromNow } from '../../services/watchFromNow';
 import { askPermission, selectCanLocate } from './permissions';
 
-const slice = createSlice({ name: 'position', initialState: {}, reducers: {} });
+// Where the driver is now. This slice is never stored.
+const slice = createSlice({
+  name: 'position',
+  initialState: { fix: null, metresTo: {}, lacksBackground: false },
+  reducers: {
+    positionChanged: (state, { payload }) => ({ ...state, ...payload }),
+  },
+});
+
+export const { positionChanged } = slice.actions;
+
+export const selectFix = state => state.position.fix;
+
+/** By zone id, for the zones that the car is approaching. */
+export const selectMetresTo = state => state.position.metresTo;
+
+/** True when the phone would not keep the drive running off screen. */
+export const selectLacksBackground = state => state.position.lacksBackground;
+
+/** Keeps `fix` current while the app is on screen. Gives back how to stop. */
+export const followPosition =
+  onFix =>
+  (dispatch, getState, { device }) =>
+    watchFromNow(device.location, { inBackground: false }, fix => {
+      dispatch(positionChanged({ fix }));
+      onFix(fix);
+    });
 
 const locationFault = (kind, message) =>
   Object.assign(new Error(message), { kind });
