@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import {
   askPermission,
+  obtainPermission,
   selectCanLocate,
   selectPermissions,
 } from '../store/slices/permissions';
@@ -14,6 +15,7 @@ export function useDeviceAccess() {
     ...useSelector(selectPermissions),
     canLocate: useSelector(selectCanLocate),
     ask: name => dispatch(askPermission(name)),
+    obtain: name => dispatch(obtainPermission(name)),
     openSettings: () => permissions.openSettings(),
   };
 }

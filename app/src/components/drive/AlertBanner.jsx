@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, shadow, size, space } from '../../config/tokens';
+import { usePalette } from '../../hooks/usePalette';
+import Glyph from '../common/Glyph';
+import RoundButton from '../common/RoundButton';
+import Words from '../common/Words';
+import ZoneRoundel from '../common/ZoneRoundel';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
+
+// The banner is large already, and must leave the road on the map in view.
+const TEXT_GROWTH = { maxFontSizeMultiplier: 1.3 };
+
+function LeadAlert({ alert, onDismiss }) {
+  const { tone, icon } = OUTCOME_LOOKS[alert.outcome];
+  const { solid, onSolid } = usePalette()[tone];
+  const text = { color: onSolid, ...TEXT_GROWTH };
+  const isShort = alert.lead.length + alert.cost.length <= 13;
+  const leadKind = isShort ? 'figure' : 'display';
+  return (
+    <Column gap="sm" style={[styles.lead, { backgroundColor: solid }]}>
+      <Row spread wrap gap={null} style={styles.headline}>
+        <Words kind={leadKind} {...text}>
+          {alert.lead}
+        </Words>
+        <Row gap="sm">
+          <Glyph name={icon} size={28} color={onSolid} />
+          <Words kind={leadKind} {...text}>
+            {alert.cost}
+          </Words>
+        </Row>
+      </Row>
+      <Row>
+        <ZoneRoundel type={alert.zone.type} size={48} />
+        <Column fill gap={null}>
+          <Words kind="heading" {...text}>
+            {alert.zone.shortName}
+          </Words>
+          <Words kind="rowTitle" {...text}>
+            {alert.status}
+          </Words>
+        </Column>
+        <RoundButton
+          icon="close"
+          label="Dismiss alert"
+          color={onSolid}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      </Row>
+      <Words kind="detail" {...text}>
+        {[alert.note, alert.hours].filter(Boolean).join('\n')}
+      </Words>
+    </Column>
+  );
+}
+
+function OtherAlert({ alert }) {
+  const { soft, onSoft } = usePalette()[OUTCOME_LOOKS[alert.outcome].tone];
+  const text = { color: onSoft, ...TEXT_GROWTH };
+  return (
+    <Row style={[styles.other, { backgroundColor: soft }]}>
+      <ZoneRoundel type={alert.zone.type} size={36} />
+      <Column fill gap={null}>
+        <Words kind="title" {...text}>
+          {alert.zone.shortName} · {alert.lead}
+        </Words>
+        <Words kind="caption" {...text}>
+          {alert.status} · {alert.hours}
+        </Words>
+      </Column>
+      <Words kind={alert.outcome === 'free' ? 'strong' : 'heading'} {...text}>
+        {alert.cost}
+      </Words>
+    </Row>
+  );
+}
+
+/** One banner for described alerts, of which the first is the most serious. */
+export default function AlertBanner({ alerts: [first, ...others], onDismiss }) {
+  return (
+    <View role="alert" aria-label="Zone alert" style={styles.banner}>
+      <LeadAlert alert={first} onDismiss={onDismiss} />
+      {others.map(alert => (
+        <OtherAlert key={alert.zone.id} alert={alert} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: radius.xl, overflow: 'hidden', ...shadow.raised },
+  lead: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  headline: { columnGap: space.md },
+  dismiss: {
+    width: size.driveTouch,
+    height: size.driveTouch,
+    marginRight: -space.md,
+  },
+  other: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../config/tokens';
+import { useDriveHealth } from '../../hooks/useDriveAlerts';
+import { usePalette } from '../../hooks/usePalette';
+import Glyph from '../common/Glyph';
+import Words from '../common/Words';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import { DRIVE_HEALTH_LOOKS } from './driveHealthLooks';
+
+/** Says whether silence means that the road is clear. */
+export default function DriveHealth({ destination }) {
+  const palette = usePalette();
+  const health = useDriveHealth();
+  if (!health) return null;
+
+  const { icon, tone, title, advice } = DRIVE_HEALTH_LOOKS[health];
+  const { solid, onSolid } = palette[tone];
+  const detail = advice ?? (destination && `To ${destination}`);
+  return (
+    <Row
+      role="status"
+      aria-live="polite"
+      gap="sm"
+      style={[styles.strip, { backgroundColor: solid }]}
+    >
+      <Glyph name={icon} size={advice ? 28 : 20} color={onSolid} />
+      <Column fill gap={null}>
+        <Words kind={advice ? 'largeTitle' : 'title'} color={onSolid}>
+          {title}
+        </Words>
+        {detail && (
+          <Words kind="detail" color={onSolid} numberOfLines={2}>
+            {detail}
+          </Words>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
