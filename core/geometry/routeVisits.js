@@ -1,4 +1,4 @@
-import { metresBetween } from './distance.js';
+import { metresBetween, pointAlong } from './distance.js';
 
 // Road maps and official boundaries disagree by a few metres, so a ring road
 // dips into the zone that it goes round. A visit goes deeper than that, or
@@ -93,8 +93,7 @@ function pointAt(route, place) {
   const to = route[Math.ceil(place)];
   const share = place % 1;
   return {
-    lat: from.lat + share * (to.lat - from.lat),
-    lng: from.lng + share * (to.lng - from.lng),
+    ...pointAlong(from, to, share),
     atS: from.atS + share * (to.atS - from.atS),
   };
 }
