@@ -9,7 +9,7 @@ import { statePath } from './stateFolder.js';
 import { TEST_LOGIN } from './testLogin.js';
 import { servingOptions, viteConfig } from './viteConfig.js';
 
-const { PREVIEW_PORT = '5173', API_PORT = '3000' } = process.env;
+const { PREVIEW_PORT = '5173', API_PORT = '3000', VALHALLA_URL } = process.env;
 
 /** `npm run import` reads this file, and so reaches the running server. */
 function handSettingsToImporter({ env }) {
@@ -29,7 +29,7 @@ await runCommand(async () => {
   const backend = await startSampleBackend({
     databaseUrl,
     clock: createShiftableClock(),
-    env: { PORT: API_PORT },
+    env: { PORT: API_PORT, ...(VALHALLA_URL && { VALHALLA_URL }) },
   });
   handSettingsToImporter(backend);
   const preview = await createServer({
