@@ -22,5 +22,7 @@ export const localSettings = (databaseUrl, outagePort) => ({
   FUEL_FINDER_URL: `http://${LOOPBACK}:${outagePort}`,
   FUEL_FINDER_CLIENT_ID: 'local',
   FUEL_FINDER_CLIENT_SECRET: 'local',
+  // A timed refresh would put the sample prices over imported ones.
+  FUEL_REFRESH: 'off',
   VALHALLA_URL: `http://${LOOPBACK}:${outagePort}`,
 });

@@ -36,6 +36,7 @@ const RULES = object({
   FUEL_FINDER_URL: address().default('https://www.fuel-finder.service.gov.uk'),
   FUEL_FINDER_CLIENT_ID: required(),
   FUEL_FINDER_CLIENT_SECRET: required(),
+  FUEL_REFRESH: string().oneOf(['on', 'off']).default('on'),
   VALHALLA_URL: address(),
   OPEN_NAMES_URL: address().default(
     'https://api.os.uk/downloads/v1/products/OpenNames/downloads?area=GB&format=CSV&redirect',

@@ -36,6 +36,8 @@ export class Jobs {
     });
     if (cron) {
       await this.#boss.schedule(name, cron, {}, { tz: 'Europe/London' });
+    } else {
+      await this.#boss.unschedule(name);
     }
   }
 
