@@ -1,3 +1,4 @@
+import { keepSamplePricesFresh } from '../seeds/fuel.js';
 import { seedOnce } from '../seeds/seedOnce.js';
 import { startDvsa } from '../standIns/dvsa/startDvsa.js';
 import { startFuelFinder } from '../standIns/fuelFinder/startFuelFinder.js';
@@ -20,10 +21,14 @@ export const ALL_STAND_INS = {
 export async function startSampleBackend(options) {
   const backend = await startBackend({ ...options, standIns: ALL_STAND_INS });
   await seedOnce(backend);
+  const stopRefreshing = keepSamplePricesFresh(backend);
   const control = await listenOnLoopback(controlRoutes(backend));
   return {
     ...backend,
     controlUrl: control.url,
-    stop: () => Promise.all([control.stop(), backend.stop()]),
+    async stop() {
+      await stopRefreshing();
+      await Promise.all([control.stop(), backend.stop()]);
+    },
   };
 }

@@ -1,1 +1,5 @@
-export async function seedParking() {}
+import { replaceCarParks } from '../../server/src/parking/parking.sql.js';
+import { sampleCarParks } from '../samples/nearby/carParks.js';
+
+export const seedParking = ({ database }) =>
+  replaceCarParks(database, sampleCarParks());

@@ -1,1 +1,5 @@
-export async function seedPartners() {}
+import { replacePartners } from '../../server/src/bookings/bookings.sql.js';
+import { samplePartners } from '../samples/nearby/partners.js';
+
+export const seedPartners = ({ database }) =>
+  replacePartners(database, samplePartners());

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ParkingController } from './parking.controller.js';
+import { ParkingService } from './parking.service.js';
 
-@Module({})
+@Module({ controllers: [ParkingController], providers: [ParkingService] })
 export class ParkingModule {}

@@ -1,0 +1,38 @@
+// Prices are whole tenths of a penny a litre.
+import { HOUR_MS } from '../time/units.js';
+
+export const GRADES = ['E10', 'E5', 'B7'];
+export const FUEL_RADIUS_M = 5000;
+
+const FRESH_FOR_MS = 48 * HOUR_MS;
+
+/** 137.9p */
+export const formatPumpPrice = tenths => `${(tenths / 10).toFixed(1)}p`;
+
+export const mayBeOutOfDate = (pricedAt, now) => now - pricedAt > FRESH_FOR_MS;
+
+export function usualGrade(vehicle) {
+  const fuel =
+    vehicle?.fuelType === 'hybrid' ? vehicle.hybridFuel : vehicle?.fuelType;
+  return fuel === 'diesel' ? 'B7' : 'E10';
+}
+
+const byDistance = (a, b) => a.distanceM - b.distanceM;
+const byPrice = (a, b) => a.price - b.price || byDistance(a, b);
+
+/**
+ * The stations that sell `grade`, in `order` of price or distance, each with
+ * its `price`, `pricedAt` and `isCheapest`. The nearest wins a tie on price.
+ */
+export function rankStations(stations, grade, order) {
+  const ranked = stations
+    .filter(station => station.prices[grade])
+    .map(station => ({
+      ...station,
+      price: station.prices[grade],
+      pricedAt: Date.parse(station.priceTimes[grade]),
+    }))
+    .sort(byPrice)
+    .map((offer, rank) => ({ ...offer, isCheapest: rank === 0 }));
+  return order === 'distance' ? ranked.sort(byDistance) : ranked;
+}

@@ -1,0 +1,35 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Refusal } from '../http/refusal.js';
+import { Database } from '../platform/database.js';
+import { CLOCK } from '../platform/tokens.js';
+import {
+  findPartners,
+  insertBookingReferral,
+  replacePartners,
+} from './bookings.sql.js';
+
+@Injectable()
+@Dependencies(Database, CLOCK)
+export class BookingsService {
+  constructor(database, clock) {
+    Object.assign(this, { database, clock });
+  }
+
+  partnersAround(search) {
+    return findPartners(this.database, search);
+  }
+
+  async publishPartners(partners) {
+    return { count: await replacePartners(this.database, partners) };
+  }
+
+  async refer(userId, booking) {
+    const referral = await insertBookingReferral(this.database, {
+      ...booking,
+      userId,
+      now: new Date(this.clock.now()),
+    });
+    if (referral) return referral;
+    throw new Refusal(404, 'not-found', 'That vehicle is not in your garage.');
+  }
+}

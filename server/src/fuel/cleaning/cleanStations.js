@@ -1,0 +1,88 @@
+import { fix } from 'postcode';
+import { formatCount } from '@zoneahead/core/format/amounts';
+import { toOsmHours } from './hours.js';
+import { tidyAddress, tidyBrand } from './names.js';
+import { believableAmong, readOffers } from './offers.js';
+import { positionJudge } from './positions.js';
+import { readNumber } from './values.js';
+
+// The UK has about 8,300.
+const MOST_STATIONS = 100_000;
+const SITE_ID = /^[\w-]{1,100}$/;
+
+function readStation(forecourt, tally) {
+  const { siteId, isClosed, isMotorway } = forecourt;
+  if (!SITE_ID.test(siteId ?? ''))
+    return tally.drop('row without a station id');
+  if (isClosed) return tally.drop('closed station');
+  return {
+    siteId,
+    isMotorway,
+    brand: tidyBrand(forecourt),
+    address: tidyAddress(forecourt),
+    postcode: fix(String(forecourt.postcode ?? '').trim()),
+    lat: readNumber(forecourt.lat),
+    lng: readNumber(forecourt.lng),
+    openingHours: toOsmHours(forecourt.days),
+    offers: readOffers(forecourt.offers, tally),
+  };
+}
+
+function* checkedAgainstEachOther(stations, tally) {
+  const isBelievable = believableAmong(stations.flatMap(each => each.offers));
+  const judgePosition = positionJudge(stations);
+  for (const station of stations) {
+    const offers = station.offers.filter(isBelievable);
+    tally.drop(
+      'price far from the rest',
+      station.offers.length - offers.length,
+    );
+    if (!offers.length) {
+      tally.drop('station with no price');
+      continue;
+    }
+    const position = judgePosition(station);
+    if (!position) {
+      tally.drop('station outside the UK or far from its postcode');
+      continue;
+    }
+    if (position.mending) tally.mend(position.mending);
+    yield { ...station, offers, lat: position.lat, lng: position.lng };
+  }
+}
+
+const latestPrice = ({ offers }) => Math.max(...offers.map(o => o.pricedAt));
+
+/** A forecourt that registers again leaves its old prices behind. */
+function withoutOldEntries(stations, tally) {
+  const bySpot = new Map();
+  for (const station of stations) {
+    const spot = [
+      station.brand,
+      station.postcode,
+      station.lat.toFixed(4),
+      station.lng.toFixed(4),
+    ].join();
+    const rival = bySpot.get(spot);
+    if (rival) tally.drop('older entry for the same forecourt');
+    if (!rival || latestPrice(station) > latestPrice(rival)) {
+      bySpot.set(spot, station);
+    }
+  }
+  return [...bySpot.values()];
+}
+
+/**
+ * The stations fit to show. A price or position is judged against all the
+ * others, so the few fields that are kept stay in memory until the end.
+ */
+export async function cleanStations(forecourts, tally) {
+  const stations = [];
+  for await (const forecourt of forecourts) {
+    const station = readStation(forecourt, tally);
+    if (station && stations.push(station) > MOST_STATIONS) {
+      throw new Error(`There are over ${formatCount(MOST_STATIONS)} stations.`);
+    }
+  }
+  return withoutOldEntries(checkedAgainstEachOther(stations, tally), tally);
+}

@@ -1,0 +1,106 @@
+// Forecourts type their own coordinates. Each pair is checked against where the
+// other stations of its postcode area (LS) and district (LS12) say they are.
+import Flatbush from 'flatbush';
+import { toArea, toOutcode } from 'postcode';
+import { isInUkBounds } from '@zoneahead/core/geometry/uk';
+
+const KM_PER_DEGREE = { lat: 111, lng: 66 };
+
+// Counting to the sixth neighbour stops a few wrong stations backing each other.
+const NEIGHBOURS = 6;
+const FEWEST_IN_AN_AREA = NEIGHBOURS + 1;
+const NEXT_DOOR_KM = 4;
+const DISTRICT_REACH_KM = 12;
+const WIDEST_DISTRICT_KM = 80;
+const CLEARLY_FURTHER = 3;
+
+const toKm = ({ lat, lng }) => [
+  lng * KM_PER_DEGREE.lng,
+  lat * KM_PER_DEGREE.lat,
+];
+
+/** Gives the distance in km from a point to the nth nearest, `self` apart. */
+function distanceFinder(stations) {
+  const index = new Flatbush(stations.length);
+  stations.forEach(station => index.add(...toKm(station)));
+  index.finish();
+  return (point, self, nth) => {
+    const [x, y] = toKm(point);
+    const found = index.neighbors(
+      x,
+      y,
+      nth,
+      Infinity,
+      at => stations[at] !== self,
+    );
+    if (!found.length) return Infinity;
+    const [farX, farY] = toKm(stations[found.at(-1)]);
+    return Math.hypot(farX - x, farY - y);
+  };
+}
+
+function findersBy(stations, keyOf, fewest) {
+  const groups = new Map();
+  for (const station of stations) {
+    const key = keyOf(station.postcode);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(station);
+  }
+  const finders = new Map(
+    [...groups]
+      .filter(([key, group]) => key && group.length >= fewest)
+      .map(([key, group]) => [key, distanceFinder(group)]),
+  );
+  return (point, station, nth) =>
+    finders.get(keyOf(station.postcode))?.(point, station, nth) ?? Infinity;
+}
+
+/** What may have been meant, the likeliest first. */
+const readingsOf = ({ lat, lng }) =>
+  [
+    { lat, lng },
+    { lat, lng: -lng, mending: 'longitude with the wrong sign' },
+    { lat: lng, lng: lat, mending: 'latitude and longitude swapped' },
+    { lat: lng, lng: -lat, mending: 'latitude and longitude swapped' },
+  ].filter(isInUkBounds);
+
+const fitsClearlyBetter = (reading, other) =>
+  reading.areaKm <= other.areaKm &&
+  reading.districtKm <= other.districtKm &&
+  (CLEARLY_FURTHER * reading.areaKm < other.areaKm ||
+    CLEARLY_FURTHER * Math.max(reading.districtKm, NEXT_DOOR_KM) <
+      other.districtKm);
+
+/** Gives a function from a station to `{ lat, lng, mending }`, or to null. */
+export function positionJudge(stations) {
+  const placed = stations.filter(each => each.postcode && isInUkBounds(each));
+  const toAny = findersBy(placed, () => 'UK', 1);
+  const toOwnArea = findersBy(placed, toArea, FEWEST_IN_AN_AREA);
+  const toOwnDistrict = findersBy(placed, toOutcode, 1);
+
+  function isAstray(reading, station) {
+    const districtKm = toOwnDistrict(reading, station, 1);
+    if (Math.min(reading.areaKm, districtKm) <= DISTRICT_REACH_KM) return false;
+    // An island is far from its own area too, but no nearer to any other.
+    const isAmongStrangers =
+      reading.areaKm > CLEARLY_FURTHER * toAny(reading, station, NEIGHBOURS);
+    const isOutAtSea =
+      Number.isFinite(districtKm) &&
+      districtKm > WIDEST_DISTRICT_KM &&
+      toAny(reading, station, 1) > WIDEST_DISTRICT_KM / 2;
+    return isAmongStrangers || isOutAtSea;
+  }
+
+  return station => {
+    const [given, mirrored] = readingsOf(station).map(reading => ({
+      ...reading,
+      areaKm: toOwnArea(reading, station, NEIGHBOURS),
+      districtKm: toOwnDistrict(reading, station, 2),
+    }));
+    if (!given) return null;
+    if (given.areaKm === Infinity) return given;
+    const best =
+      mirrored && fitsClearlyBetter(mirrored, given) ? mirrored : given;
+    return isAstray(best, station) ? null : best;
+  };
+}

@@ -1,0 +1,19 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { withOpenings } from '../nearby/openingHours.js';
+import { Database } from '../platform/database.js';
+import { CLOCK } from '../platform/tokens.js';
+import { findCarParks } from './parking.sql.js';
+
+@Injectable()
+@Dependencies(Database, CLOCK)
+export class ParkingService {
+  constructor(database, clock) {
+    Object.assign(this, { database, clock });
+  }
+
+  async around(search) {
+    const { places, hasMore } = await findCarParks(this.database, search);
+    const now = this.clock.now();
+    return { places: places.map(place => withOpenings(place, now)), hasMore };
+  }
+}
