@@ -15,7 +15,8 @@ const registration = string()
     excludeEmptyString: true,
   });
 
-const choice = (values, message) => string().oneOf(values, message);
+const choice = (values, message) =>
+  string().oneOf(values, message).required(message);
 const flag = () => boolean().typeError('Choose yes or no');
 
 const motoringDate = () =>
@@ -27,14 +28,8 @@ const motoringDate = () =>
       date => date == null || (date > '1880' && date < '2100'),
     );
 
-/** All that a driver can change once a vehicle is in the garage. */
-export const vehicleChangeRules = object({
-  make: textField(60),
-  model: textField(80),
-  fuelType: choice(FUEL_TYPES, 'Choose the fuel'),
-  hybridFuel: choice(['petrol', 'diesel'], 'Choose the engine').nullable(),
-  firstUsedDate: motoringDate(),
-  motExpiry: motoringDate(),
+/** What only the driver can tell us. */
+export const ownerAnswerRules = object({
   category: choice(CATEGORIES, 'Choose the type of vehicle'),
   nickname: textField(40)
     .nullable()
@@ -42,24 +37,32 @@ export const vehicleChangeRules = object({
   insuranceExpiry: motoringDate(),
   euroStandard: wholeNumberField(1, 7).nullable(),
   zoneCompliant: flag().nullable(),
-  autoPay: flag(),
   historicTaxClass: flag(),
+});
+
+/** Adds the facts that DVSA usually supplies. */
+export const vehicleFormRules = ownerAnswerRules.shape({
+  make: textField(60),
+  model: textField(80),
+  fuelType: choice(FUEL_TYPES, 'Choose the fuel'),
+  hybridFuel: choice(['petrol', 'diesel'], 'Choose the engine').notRequired(),
+  firstUsedDate: motoringDate(),
+  motExpiry: motoringDate(),
+});
+
+const withSettings = vehicleFormRules.shape({
+  autoPay: flag(),
   exemptZoneIds: array(textField(80).required()).max(MOST_EXEMPTIONS),
   motReminders: flag(),
   insuranceReminders: flag(),
 });
 
-export const vehicleFormRules = vehicleChangeRules.shape({
-  fuelType: vehicleChangeRules.fields.fuelType.required('Choose the fuel'),
-  category: vehicleChangeRules.fields.category.required(
-    'Choose the type of vehicle',
-  ),
-});
+export const vehicleChangeRules = withSettings.partial();
 
-export const newVehicleRules = vehicleFormRules.shape({
+export const newVehicleRules = withSettings.shape({
   id: idField().required(),
   registration,
-  lookupStatus: choice(['ok', 'pending', 'manual']).default('manual'),
+  lookupStatus: string().oneOf(['ok', 'pending', 'manual']).default('manual'),
   firstMotDue: motoringDate(),
 });
 

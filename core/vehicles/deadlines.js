@@ -10,24 +10,29 @@ const AMBER_DAYS = 30;
 const knownOn = ({ lastRefreshedAt, createdAt }) =>
   londonDate(new Date(lastRefreshedAt ?? createdAt).getTime());
 
+export const isOfHistoricAge = ({ firstUsedDate }, day) =>
+  Boolean(firstUsedDate) && addYears(firstUsedDate, HISTORIC_YEARS) < day;
+
 // Many keepers of classics still test them, so a recent MOT still counts.
 function isHistoric(vehicle) {
-  const { firstUsedDate, motExpiry, historicTaxClass } = vehicle;
+  const { motExpiry, historicTaxClass } = vehicle;
   const day = knownOn(vehicle);
-  if (!firstUsedDate || addYears(firstUsedDate, HISTORIC_YEARS) >= day) {
-    return false;
-  }
+  if (!isOfHistoricAge(vehicle, day)) return false;
   return !motExpiry || motExpiry < (historicTaxClass ? day : addYears(day, -1));
 }
 
+/** The rule in Great Britain, for when DVSA gives no date of its own. */
+export const usualFirstMot = firstUsedDate =>
+  firstUsedDate && addYears(firstUsedDate, FIRST_MOT_YEARS);
+
 function motDue(vehicle) {
-  const { motExpiry, firstMotDue, firstUsedDate, lookupStatus } = vehicle;
+  const { motExpiry, firstMotDue, firstUsedDate } = vehicle;
   if (isHistoric(vehicle)) return { basis: 'historic', dueDate: null };
   if (motExpiry) return { basis: 'expiry', dueDate: motExpiry };
-  const dueDate =
-    firstMotDue ?? (firstUsedDate && addYears(firstUsedDate, FIRST_MOT_YEARS));
+  if (firstMotDue) return { basis: 'first', dueDate: firstMotDue };
+  const dueDate = usualFirstMot(firstUsedDate);
   // An older vehicle entered by hand has had tests that we cannot see.
-  return dueDate && (lookupStatus === 'ok' || dueDate >= knownOn(vehicle))
+  return dueDate && dueDate >= knownOn(vehicle)
     ? { basis: 'first', dueDate }
     : { basis: 'unknown', dueDate: null };
 }

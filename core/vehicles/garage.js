@@ -73,21 +73,24 @@ export function withChanges(vehicle, changes) {
   };
 }
 
+// For any other fact, null means only that DVSA did not say this time.
+const NULL_MEANS_NONE = ['motExpiry', 'firstMotDue'];
+
 /** Lays DVSA's record over a vehicle, around whatever the driver has typed. */
 export function withRecord(vehicle, { tests, ...facts }) {
+  // A typed MOT date stands only until DVSA has a pass that runs as long.
   const isRenewed = facts.motExpiry >= vehicle.motExpiry;
   const typedFacts = vehicle.typedFacts.filter(
     fact => !(fact === 'motExpiry' && isRenewed),
   );
-  const fresh = Object.entries(facts).filter(
-    ([fact, value]) => value !== null && !typedFacts.includes(fact),
-  );
+  const fresh = Object.entries(facts)
+    .filter(([fact]) => !typedFacts.includes(fact))
+    .filter(
+      ([fact, value]) => value !== null || NULL_MEANS_NONE.includes(fact),
+    );
   return {
     ...vehicle,
     ...Object.fromEntries(fresh),
-    // A plate that has moved to an untested vehicle leaves its old MOT behind.
-    ...(!tests.length &&
-      !typedFacts.includes('motExpiry') && { motExpiry: null }),
     typedFacts,
     lookupStatus: 'ok',
   };

@@ -3,6 +3,7 @@ import { londonDate } from '@zoneahead/core/time/london';
 import { isMotExempt } from '@zoneahead/core/vehicles/deadlines';
 import {
   newVehicle,
+  RECORD_FACTS,
   whyNotAdd,
   withChanges,
 } from '@zoneahead/core/vehicles/garage';
@@ -74,6 +75,10 @@ export class GarageService {
       withChanges(await this.require(userId, id), changes),
     );
     await replanReminders(this.db, userId, this.clock.now(), vehicle);
+    const isCleared = fact => fact in changes && !changes[fact];
+    if (RECORD_FACTS.some(isCleared)) {
+      await sql.scheduleRefresh(this.db, id, this.clock.now());
+    }
     return this.withExemption(vehicle);
   }
 

@@ -1,3 +1,5 @@
+import { CATEGORY_NAMES, FUEL_NAMES } from '@zoneahead/core/vehicles/kinds';
+
 export const CATEGORY_ICONS = {
   car: 'car-hatchback',
   van: 'van-utility',
@@ -7,3 +9,37 @@ export const CATEGORY_ICONS = {
   hgv: 'truck',
   bus: 'bus',
 };
+
+export const LEVEL_LOOKS = {
+  green: { tone: 'good', icon: 'check-circle', label: 'In date' },
+  amber: { tone: 'caution', icon: 'clock-outline', label: 'Due soon' },
+  red: { tone: 'danger', icon: 'alert-circle', label: 'Act now' },
+};
+
+/** By a compliance verdict's `isCompliant`. */
+export const COMPLIANCE_LOOKS = {
+  true: { tone: 'good', icon: 'leaf', label: 'Meets clean air standard' },
+  false: { tone: 'caution', icon: 'smog', label: 'Below clean air standard' },
+  null: {
+    tone: 'neutral',
+    icon: 'help-circle',
+    label: 'Emissions not confirmed',
+  },
+};
+
+/** The lookup states in which a vehicle has no details to show. */
+export const MISSING_RECORD = {
+  pending: 'MOT check pending',
+  notFound: 'Registration not found',
+};
+
+/** 2013 · Diesel · Car */
+export const describeVehicle = vehicle =>
+  MISSING_RECORD[vehicle.lookupStatus] ??
+  [
+    vehicle.firstUsedDate?.slice(0, 4),
+    vehicle.fuelType !== 'other' && FUEL_NAMES[vehicle.fuelType],
+    CATEGORY_NAMES[vehicle.category],
+  ]
+    .filter(Boolean)
+    .join(' · ');

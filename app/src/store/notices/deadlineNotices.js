@@ -15,14 +15,16 @@ const toNotice = (vehicle, reminder) => ({
 });
 
 // Remembered for each vehicle, so that editing one does not replan the rest.
-const noticesFor = weakMapMemoize((vehicle, profile) =>
-  planReminders(vehicle, profile)
+const noticesFor = weakMapMemoize((vehicle, motLeadDays, insuranceLeadDays) =>
+  planReminders(vehicle, { motLeadDays, insuranceLeadDays })
     .filter(reminder => !reminder.isMuted)
     .map(reminder => toNotice(vehicle, reminder)),
 );
 
 export const selectDeadlineNotices = createSelector(
-  [selectGarage, selectProfile],
-  (vehicles, profile) =>
-    profile ? vehicles.flatMap(vehicle => noticesFor(vehicle, profile)) : [],
+  selectGarage,
+  state => selectProfile(state)?.motLeadDays,
+  state => selectProfile(state)?.insuranceLeadDays,
+  (vehicles, ...leadDays) =>
+    vehicles.flatMap(vehicle => noticesFor(vehicle, ...leadDays)),
 );

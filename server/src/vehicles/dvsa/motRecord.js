@@ -1,6 +1,7 @@
 import { array, boolean, date, object, string } from 'yup';
 import { capitalise } from '@zoneahead/core/format/words';
 import { dateField } from '@zoneahead/core/schemas/fields';
+import { usualFirstMot } from '@zoneahead/core/vehicles/deadlines';
 
 // Whole names only: a search for "electric" would make hybrids charge-free.
 const FUELS = new Map([
@@ -75,6 +76,8 @@ export function readMotRecord(body) {
   const [fuelType, hybridFuel = null] = FUELS.get(
     reply.fuelType?.toLowerCase(),
   ) ?? [reply.fuelType ? 'other' : null];
+  const firstUsedDate = reply.firstUsedDate ?? reply.registrationDate;
+  const firstMotDue = reply.motTestDueDate ?? usualFirstMot(firstUsedDate);
   const recall = reply.hasOutstandingRecall;
   return {
     make: asBadged(reply.make),
@@ -82,9 +85,9 @@ export function readMotRecord(body) {
     colour: reply.primaryColour,
     fuelType,
     hybridFuel,
-    firstUsedDate: reply.firstUsedDate ?? reply.registrationDate,
+    firstUsedDate,
     motExpiry: expiries.sort().at(-1) ?? null,
-    firstMotDue: reply.motTestDueDate,
+    firstMotDue: expiries.length ? null : firstMotDue,
     hasRecall: recall === 'Unavailable' ? null : recall === 'Yes',
     tests,
   };

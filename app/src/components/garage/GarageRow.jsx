@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { judgeCompliance } from '@zoneahead/core/vehicles/compliance';
+import { vehicleName } from '@zoneahead/core/vehicles/kinds';
+import Glyph from '../common/Glyph';
+import IconTile from '../common/IconTile';
+import NumberPlate from '../common/NumberPlate';
+import Panel from '../common/Panel';
+import Pill from '../common/Pill';
+import Words from '../common/Words';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import {
+  CATEGORY_ICONS,
+  COMPLIANCE_LOOKS,
+  describeVehicle,
+} from './vehicleLooks';
+
+export default function GarageRow({ vehicle }) {
+  const navigation = useNavigation();
+  const open = () =>
+    navigation.navigate('VehicleDetail', { vehicleId: vehicle.id });
+  return (
+    <Panel onPress={open}>
+      <Row>
+        <IconTile icon={CATEGORY_ICONS[vehicle.category]} size={52} />
+        <Column fill gap={null}>
+          <Words kind="largeTitle" numberOfLines={2}>
+            {vehicleName(vehicle)}
+          </Words>
+          <Words muted>{describeVehicle(vehicle)}</Words>
+        </Column>
+        <Glyph name="chevron-right" />
+      </Row>
+      <Row wrap gap="sm">
+        <NumberPlate registration={vehicle.registration} />
+        <Pill {...COMPLIANCE_LOOKS[judgeCompliance(vehicle).isCompliant]} />
+      </Row>
+    </Panel>
+  );
+}
