@@ -72,6 +72,12 @@ export const emailRules = object({ email });
 
 export const emailCodeRules = object({ code });
 
+export const linkRules = object({
+  token: string()
+    .required()
+    .matches(/^[0-9a-f]{64}$/, 'This link is incomplete'),
+});
+
 export const newPasswordRules = object({ password: newPassword });
 
 /** An account that has a password gives it again before a risky change. */

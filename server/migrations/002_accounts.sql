@@ -6,7 +6,7 @@ CREATE TABLE users (
   password_hash text,
   name text NOT NULL,
   postcode text,
-  referral_code text UNIQUE,
+  referral_code text NOT NULL UNIQUE,
   alert_distance_m integer NOT NULL DEFAULT 500,
   voice_alerts boolean NOT NULL DEFAULT true,
   mot_lead_days integer[] NOT NULL DEFAULT '{30,7,1}',

@@ -7,6 +7,7 @@ import { ErrorReplies } from './http/errorReplies.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { FeedbackModule } from './feedback/feedback.module.js';
 import { FuelModule } from './fuel/fuel.module.js';
+import { LinksModule } from './links/links.module.js';
 import { ParkingModule } from './parking/parking.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { ReferralsModule } from './referrals/referrals.module.js';
@@ -21,6 +22,7 @@ import { ZonesModule } from './zones/zones.module.js';
     BookingsModule,
     FeedbackModule,
     FuelModule,
+    LinksModule,
     ParkingModule,
     PlacesModule,
     ReferralsModule,

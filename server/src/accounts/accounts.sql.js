@@ -1,38 +1,57 @@
-const PROFILE = `id, email, name, postcode, created_at, alert_distance_m,
-  voice_alerts, mot_lead_days, insurance_lead_days`;
+const CREDENTIALS = 'users.id, email, is_email_proved, password_hash';
 
-export const insertUser = (db, { email, name, passwordHash, createdAt }) =>
+/** Gives null when the email or the referral code is taken. */
+export const insertUser = (db, user) =>
   db.row(
-    `INSERT INTO users (email, name, password_hash, created_at)
-     VALUES ($1, $2, $3, $4) ON CONFLICT (email) DO NOTHING RETURNING id`,
-    [email, name, passwordHash, createdAt],
+    `INSERT INTO users (email, name, password_hash, referral_code, created_at)
+     VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING
+     RETURNING ${CREDENTIALS}`,
+    [
+      user.email,
+      user.name,
+      user.passwordHash,
+      user.referralCode,
+      user.createdAt,
+    ],
   );
 
+// referredBy is the code that was entered, which names nobody.
 export const findProfile = (db, userId) =>
-  db.row(`SELECT ${PROFILE} FROM users WHERE id = $1`, [userId]);
-
-export const findCredentials = (db, email) =>
-  db.row('SELECT id, password_hash FROM users WHERE email = $1', [email]);
-
-export const insertSession = (db, { userId, refreshHash, expiresAt }) =>
   db.row(
-    `INSERT INTO sessions (user_id, refresh_hash, expires_at)
-     VALUES ($1, $2, $3) RETURNING id, user_id`,
-    [userId, refreshHash, expiresAt],
+    `SELECT id, email, is_email_proved, name, postcode, referral_code,
+       created_at, alert_distance_m, voice_alerts, mot_lead_days,
+       insurance_lead_days, push_token,
+       password_hash IS NOT NULL AS has_password,
+       (SELECT referral_code FROM referrals JOIN users ON users.id = referrer_id
+        WHERE referee_id = $1) AS referred_by
+     FROM users WHERE id = $1`,
+    [userId],
   );
 
-export const extendSession = (db, { refreshHash, now, expiresAt }) =>
+// In a transaction, these two hold the row, so that changes to who may enter
+// an account happen one after another.
+export const holdCredentialsByEmail = (db, email) =>
   db.row(
-    `UPDATE sessions SET expires_at = $3
-     WHERE refresh_hash = $1 AND expires_at > $2 RETURNING id, user_id`,
-    [refreshHash, now, expiresAt],
+    `SELECT ${CREDENTIALS} FROM users WHERE email = $1 FOR NO KEY UPDATE`,
+    [email],
   );
 
-export const findSession = (db, id) =>
-  db.row('SELECT id AS session_id, user_id FROM sessions WHERE id = $1', [id]);
+export const holdCredentials = (db, userId) =>
+  db.row(`SELECT ${CREDENTIALS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
+    userId,
+  ]);
 
-export const deleteSession = (db, refreshHash) =>
-  db.query('DELETE FROM sessions WHERE refresh_hash = $1', [refreshHash]);
+export const setPasswordHash = (db, userId, passwordHash) =>
+  db.query('UPDATE users SET password_hash = $2 WHERE id = $1', [
+    userId,
+    passwordHash,
+  ]);
+
+export const setProvedEmail = (db, userId, email) =>
+  db.query(
+    'UPDATE users SET email = $2, is_email_proved = true WHERE id = $1',
+    [userId, email],
+  );
 
 /** Changes only the fields that `changes` holds. */
 export const updateProfile = (db, userId, changes) =>
@@ -59,3 +78,13 @@ export const updateProfile = (db, userId, changes) =>
       changes.pushToken,
     ],
   );
+
+/** A token names a phone, so it leaves whoever used that phone before. */
+export const releasePushToken = (db, pushToken) =>
+  db.query('UPDATE users SET push_token = NULL WHERE push_token = $1', [
+    pushToken,
+  ]);
+
+/** Every table that holds a driver's data cascades from this row. */
+export const deleteUser = (db, userId) =>
+  db.query('DELETE FROM users WHERE id = $1', [userId]);

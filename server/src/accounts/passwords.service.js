@@ -1,39 +1,103 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { hash, verify } from 'argon2';
 import { Refusal } from '../http/refusal.js';
+import { PASSWORD_CHANGED } from '../mail/letters.js';
+import { MailService } from '../mail/mail.service.js';
 import { Database } from '../platform/database.js';
+import { RateLimits } from '../platform/rateLimits.js';
 import { CLOCK } from '../platform/tokens.js';
 import * as sql from './accounts.sql.js';
+import { createAccount } from './createAccount.js';
+import { PASSWORDS_PER_EMAIL } from './limits.js';
+import { ProofsService } from './proofs.service.js';
+import { deleteProofsOf } from './proofs.sql.js';
 import { SessionsService } from './sessions.service.js';
 
+// Keyboards differ in how they spell an accented letter.
+const normalised = password => password.normalize('NFKC');
+
+export const hashPassword = password => hash(normalised(password));
+
+async function isPasswordOf(user, password) {
+  if (user?.passwordHash)
+    return verify(user.passwordHash, normalised(password));
+  // The same work as a real check, so the delay does not reveal an account.
+  await hashPassword(password);
+  return false;
+}
+
+const wrongPassword = () =>
+  new Refusal(401, 'wrong-password', 'Wrong email or password.');
+
 @Injectable()
-@Dependencies(Database, CLOCK, SessionsService)
+@Dependencies(
+  Database,
+  CLOCK,
+  SessionsService,
+  ProofsService,
+  MailService,
+  RateLimits,
+)
 export class PasswordsService {
-  constructor(db, clock, sessions) {
-    Object.assign(this, { db, clock, sessions });
+  constructor(db, clock, sessions, proofs, mail, rateLimits) {
+    Object.assign(this, { db, clock, sessions, proofs, mail, rateLimits });
   }
 
   async signUp({ password, ...details }) {
-    const user = await sql.insertUser(this.db, {
-      ...details,
-      passwordHash: await hash(password),
-      createdAt: new Date(this.clock.now()),
+    const newcomer = { ...details, passwordHash: await hashPassword(password) };
+    const [session, letter] = await this.db.transaction(async () => {
+      const user = await createAccount(this.db, newcomer, this.clock.now());
+      return [
+        await this.sessions.open(user.id),
+        await this.proofs.issue('confirm-email', user.email, user.id),
+      ];
     });
-    if (!user) {
-      throw new Refusal(
-        409,
-        'email-taken',
-        'This email already has an account.',
-      );
-    }
-    return this.sessions.open(user.id);
+    this.mail.sendAside(newcomer.email, letter);
+    return { ...session, isNew: true };
   }
 
   async signIn({ email, password }) {
-    const user = await sql.findCredentials(this.db, email);
-    if (!user?.passwordHash || !(await verify(user.passwordHash, password))) {
-      throw new Refusal(401, 'wrong-password', 'Wrong email or password.');
+    await this.rateLimits.spend(PASSWORDS_PER_EMAIL, email);
+    const user = await sql.holdCredentialsByEmail(this.db, email);
+    if (!(await isPasswordOf(user, password))) throw wrongPassword();
+    await this.rateLimits.restore(PASSWORDS_PER_EMAIL, email);
+    return this.db.transaction(async () => {
+      // The password may have been replaced while it was being checked.
+      const latest = await sql.holdCredentials(this.db, user.id);
+      if (latest?.passwordHash !== user.passwordHash) throw wrongPassword();
+      return this.sessions.open(user.id);
+    });
+  }
+
+  /** Guards a risky change with the account's password, if it has one. */
+  async requireCurrent(userId, currentPassword = '') {
+    const user = await sql.holdCredentials(this.db, userId);
+    if (user?.passwordHash && !(await isPasswordOf(user, currentPassword))) {
+      throw Refusal.ofField(
+        403,
+        'wrong-password',
+        'currentPassword',
+        "That isn't your current password.",
+      );
     }
-    return this.sessions.open(user.id);
+  }
+
+  async change(caller, { currentPassword, password }) {
+    await this.requireCurrent(caller.userId, currentPassword);
+    const passwordHash = await hashPassword(password);
+    const profile = await this.sessions.whileOpen(caller, async user => {
+      await this.replace(user, passwordHash, { except: caller.sessionId });
+      return sql.findProfile(this.db, user.id);
+    });
+    if (profile.isEmailProved)
+      this.mail.sendAside(profile.email, PASSWORD_CHANGED);
+    return profile;
+  }
+
+  /** Also ends all that the old password gave: sessions and emailed links. */
+  async replace(user, passwordHash, keptSession) {
+    await sql.setPasswordHash(this.db, user.id, passwordHash);
+    await this.sessions.closeAll(user.id, keptSession);
+    await deleteProofsOf(this.db, user);
   }
 }

@@ -5,10 +5,13 @@ import { DAY_MS, MINUTE_MS } from '@zoneahead/core/time/units';
 import { Refusal } from '../http/refusal.js';
 import { Database } from '../platform/database.js';
 import { CLOCK, SETTINGS } from '../platform/tokens.js';
-import * as sql from './accounts.sql.js';
+import { findProfile, holdCredentials, updateProfile } from './accounts.sql.js';
+import * as sql from './sessions.sql.js';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 const IDLE_SESSION_LIFE_MS = 400 * DAY_MS;
+
+const signedOut = () => new Refusal(401, 'signed-out', 'Sign in again.');
 
 const hashOf = token => createHash('sha256').update(token).digest();
 
@@ -31,22 +34,51 @@ export class SessionsService {
     return {
       accessToken: await this.signAccessToken(session),
       refreshToken,
-      user: await sql.findProfile(this.db, userId),
+      user: await findProfile(this.db, userId),
     };
   }
 
-  async renew(refreshToken) {
+  async renew({ refreshToken, accountId }) {
     const session = await sql.extendSession(this.db, {
       refreshHash: hashOf(refreshToken),
       now: this.fromNow(0),
       expiresAt: this.fromNow(IDLE_SESSION_LIFE_MS),
     });
-    if (!session) throw new Refusal(401, 'signed-out', 'Sign in again.');
-    return { accessToken: await this.signAccessToken(session), refreshToken };
+    if (session) {
+      return { accessToken: await this.signAccessToken(session), refreshToken };
+    }
+    // This is how a driver's other phones learn to erase their copy.
+    if (accountId && !(await findProfile(this.db, accountId))) {
+      throw new Refusal(401, 'account-deleted', 'This account was deleted.');
+    }
+    throw signedOut();
   }
 
   async close(refreshToken) {
-    await sql.deleteSession(this.db, hashOf(refreshToken));
+    const session = await sql.deleteSession(this.db, hashOf(refreshToken));
+    if (session) await this.dropPushToken(session.userId);
+  }
+
+  async closeAll(userId, { except = null } = {}) {
+    await sql.deleteSessionsOf(this.db, userId, except);
+    await this.dropPushToken(userId);
+  }
+
+  // A phone that is still signed in registers its token again at its next sync.
+  dropPushToken(userId) {
+    return updateProfile(this.db, userId, { pushToken: null });
+  }
+
+  /**
+   * Runs `work(credentials)` in a transaction, unless the caller was signed out
+   * while their request was on its way.
+   */
+  whileOpen({ userId, sessionId }, work) {
+    return this.db.transaction(async () => {
+      const credentials = await holdCredentials(this.db, userId);
+      if (!(await sql.findSession(this.db, sessionId))) throw signedOut();
+      return work(credentials);
+    });
   }
 
   /** `{ userId, sessionId }`, or null for a bad, expired or revoked token. */

@@ -1,9 +1,10 @@
 import { Bind, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
 import { object } from 'yup';
 import { signInRules, signUpRules } from '@zoneahead/core/schemas/account';
-import { textField } from '@zoneahead/core/schemas/fields';
-import { Public } from '../http/access.js';
+import { idField, textField } from '@zoneahead/core/schemas/fields';
+import { Public, RateLimit } from '../http/access.js';
 import { ValidBody } from '../http/input.js';
+import { SIGN_INS, SIGN_UPS } from './limits.js';
 import { PasswordsService } from './passwords.service.js';
 import { SessionsService } from './sessions.service.js';
 
@@ -18,6 +19,7 @@ export class SignInController {
   }
 
   @Post('sign-up')
+  @RateLimit(SIGN_UPS)
   @Bind(ValidBody(signUpRules))
   signUp(details) {
     return this.passwords.signUp(details);
@@ -25,6 +27,7 @@ export class SignInController {
 
   @Post('sign-in')
   @HttpCode(200)
+  @RateLimit(SIGN_INS)
   @Bind(ValidBody(signInRules))
   signIn(credentials) {
     return this.passwords.signIn(credentials);
@@ -32,9 +35,9 @@ export class SignInController {
 
   @Post('refresh')
   @HttpCode(200)
-  @Bind(ValidBody(refreshRules))
-  refresh({ refreshToken }) {
-    return this.sessions.renew(refreshToken);
+  @Bind(ValidBody(refreshRules.shape({ accountId: idField() })))
+  refresh(held) {
+    return this.sessions.renew(held);
   }
 
   @Post('sign-out')

@@ -9,4 +9,9 @@ export class Refusal extends HttpException {
     super({ code, message, ...details }, status);
     this.code = code;
   }
+
+  /** A refusal whose message belongs beside one form field. */
+  static ofField(status, code, field, message) {
+    return new Refusal(status, code, message, { fields: { [field]: message } });
+  }
 }

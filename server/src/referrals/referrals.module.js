@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ReferralsController } from './referrals.controller.js';
 
-@Module({})
+@Module({ controllers: [ReferralsController] })
 export class ReferralsModule {}
