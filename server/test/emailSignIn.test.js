@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@zoneahead/core/time/units';
 import { newAddress, useAccountsServer } from './accountsServer.js';
 
 const { server, post, askFor, lastLetter, signUpAndConfirm } =
-  useAccountsServer();
+  useAccountsServer({ env: { LOG_LEVEL: 'silent' } });
 
 const signIn = form => post('/auth/email/sign-in', form);
 const request = email =>

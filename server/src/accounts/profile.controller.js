@@ -4,13 +4,15 @@ import { UserId } from '../http/access.js';
 import { ExactlyOnce } from '../http/exactlyOnce.js';
 import { ValidBody } from '../http/input.js';
 import { Database } from '../platform/database.js';
+import { CLOCK } from '../platform/tokens.js';
+import { replanReminders } from '../reminders/replanReminders.js';
 import * as sql from './accounts.sql.js';
 
 @Controller('me')
-@Dependencies(Database)
+@Dependencies(Database, CLOCK)
 export class ProfileController {
-  constructor(db) {
-    this.db = db;
+  constructor(db, clock) {
+    Object.assign(this, { db, clock });
   }
 
   @Get()
@@ -23,7 +25,13 @@ export class ProfileController {
   @ExactlyOnce()
   @Bind(UserId(), ValidBody(profileChangeRules))
   async change(userId, changes) {
+    if (changes.pushToken) {
+      await sql.releasePushToken(this.db, changes.pushToken);
+    }
     await sql.updateProfile(this.db, userId, changes);
+    if (changes.motLeadDays || changes.insuranceLeadDays) {
+      await replanReminders(this.db, userId, this.clock.now());
+    }
     return changes;
   }
 }
