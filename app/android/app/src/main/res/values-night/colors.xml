@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#B3C3FF</color>
+</resources>
