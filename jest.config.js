@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
 const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
 
@@ -16,6 +17,13 @@ export const nodeProject = {
   testEnvironment: 'node',
   transform: { '\\.m?js$': ['@swc/jest', readJson('server/.swcrc')] },
   transformIgnorePatterns: compileOnly(esmPackages),
+  // Under require, shpjs is a browser bundle. Tests get what the server imports.
+  moduleNameMapper: Object.fromEntries(
+    ['shpjs', 'but-unzip'].map(name => [
+      `^${name}$`,
+      fileURLToPath(import.meta.resolve(name)),
+    ]),
+  ),
 };
 
 export default {
