@@ -129,6 +129,7 @@ test("the editor's new zone reaches the phone, as not covered until it has a bou
         id: 'night-zone',
         name: 'Harbour Night Zone',
         type: 'LOCAL',
+        isWithdrawn: false,
         centre: { lat: 53.4, lng: -3 },
         schedule: [{ days: [5, 6], start: '20:00', end: '04:00' }],
         charges: [
@@ -145,7 +146,10 @@ test("the editor's new zone reaches the phone, as not covered until it has a bou
     await expect(sheet).toContainText("we can't warn you about it");
     await inspectScreen(page, 'zone-not-covered');
   } finally {
-    await admin.upload({ version, remove: ['night-zone'] });
+    await admin.upload({
+      version,
+      zones: [{ id: 'night-zone', isWithdrawn: true }],
+    });
   }
 });
 

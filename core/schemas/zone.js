@@ -1,5 +1,5 @@
 // A Zone as the editor uploads it. docs/zone-rules.md describes each field.
-import { array, boolean, mixed, object } from 'yup';
+import { boolean, mixed, object } from 'yup';
 import { isCalendarDate } from '../time/calendar.js';
 import { CATEGORIES } from '../vehicles/kinds.js';
 import { ZONE_TYPE_NAMES } from '../zones/zoneDefaults.js';
@@ -64,6 +64,7 @@ export const zoneRules = record({
   spokenName: textField(80).min(1, NEEDED),
   type: choice(Object.keys(ZONE_TYPE_NAMES)).uppercase().required(NEEDED),
   classLetter: choice(['A', 'B', 'C', 'D']).uppercase().nullable(),
+  isWithdrawn: flag(),
 
   // Too large for yup to walk; the server checks its geometry.
   polygon: mixed().nullable(),
@@ -118,8 +119,9 @@ export const zoneUploadRules = object({
   version: wholeNumberField(0, 2 ** 31 - 1).required(
     'Give the version of the table that you edited, from GET /admin/zones',
   ),
-  zones: listUpTo(MOST_ZONES, mixed()).default([]),
-  remove: array(zoneId).max(MOST_ZONES).default([]),
+  zones: listUpTo(MOST_ZONES, mixed()).required(
+    'Send { version, zones: [...] }',
+  ),
   isImport: boolean().default(false),
 });
 

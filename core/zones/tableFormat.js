@@ -3,6 +3,7 @@
 import polyline from '@mapbox/polyline';
 import CheapRuler from 'cheap-ruler';
 import simplify from 'simplify-js';
+import { withZoneDefaults } from './zoneDefaults.js';
 
 const DECIMAL_PLACES = 6;
 const TOLERANCE_M = 0.25;
@@ -60,8 +61,9 @@ export function packZoneTable({ version, updatedAt, zones }) {
 /** The table's Zones. Those with the same outline share one polygon object. */
 export function unpackZones({ zones, outlines }) {
   const polygons = outlines.map(unpackOutline);
+  // A table cached before an app update may lack a newer field.
   return zones.map(({ outline, ...zone }) => ({
-    ...zone,
+    ...withZoneDefaults(zone),
     polygon: polygons[outline] ?? null,
   }));
 }

@@ -6,6 +6,7 @@ import {
   runsPastMidnight,
   windowsOn,
 } from './hours.js';
+import { describeWindows } from './hoursWording.js';
 
 /** How far through the day a clock time is, from 0 to 1. */
 export function shareOfDay(clock) {
@@ -13,9 +14,18 @@ export function shareOfDay(clock) {
   return (hours + minutes / 60) / 24;
 }
 
+function describeDay(windows, spill) {
+  if (windows.length) return describeWindows(windows);
+  const lastEnd = spill
+    .map(({ end }) => end)
+    .sort()
+    .pop();
+  return lastEnd ? `Until ${lastEnd}` : 'Free';
+}
+
 /**
- * Today and the next six days as they will really run. `windows` open on that
- * date; `spans` are the shares of it in force, last night's spill included.
+ * Today and the next six days as they will really run. `spans` are the shares
+ * of a date in force, last night's spill included.
  */
 export const weekAhead = (zone, now) =>
   Array.from({ length: 7 }, (_, daysAway) => {
@@ -24,7 +34,7 @@ export const weekAhead = (zone, now) =>
     const spill = windowsOn(zone, addDays(date, -1)).filter(runsPastMidnight);
     return {
       date,
-      windows,
+      hours: describeDay(windows, spill),
       isHoliday: !isFreeDay(zone, date) && keepsHolidayHours(zone, date),
       spans: [
         ...spill.map(({ end }) => ({ from: 0, to: shareOfDay(end) })),

@@ -8,6 +8,7 @@ export const ZONE_TYPE_NAMES = {
 
 const DEFAULTS = {
   classLetter: null,
+  isWithdrawn: false,
   polygon: null,
   isSample: false,
   boundaryCredit: null,

@@ -38,7 +38,10 @@ export const isSameZone = (stored, zone) =>
 /** A correction lapses once the catalogue says the same. */
 export function applyImport(stored, imported) {
   if (!stored) return { ...imported, editedFields: [] };
-  const differing = differences(stored, imported);
+  const isCatalogueNewer = imported.pricesAsOf > stored.pricesAsOf;
+  const differing = differences(stored, imported).filter(
+    field => field !== 'pricesAsOf' || !isCatalogueNewer,
+  );
   const editedFields = stored.editedFields.filter(field =>
     differing.includes(field),
   );

@@ -45,8 +45,13 @@ function completeZone(given, stored) {
     ...stored,
     ...given,
   });
+  // Where these merely repeat the name, they follow it when it changes.
+  for (const alias of ['shortName', 'spokenName']) {
+    if ([stored?.name, fields.name].includes(fields[alias]))
+      delete fields[alias];
+  }
   const zone = zoneRules.validateSync(fields, { abortEarly: false });
-  return { ...fields, ...zone, ...placeZone(zone, stored) };
+  return withZoneDefaults({ ...zone, ...placeZone(zone, stored) });
 }
 
 function faultsOf(error, label) {
@@ -59,7 +64,7 @@ function faultsOf(error, label) {
   );
 }
 
-/** The zones that an upload changes and removes, or a Refusal. */
+/** The zones that an upload changes, or a Refusal. */
 export function reviseTable(table, upload, today) {
   if (upload.version !== table.version) {
     throw outdated(
@@ -67,7 +72,7 @@ export function reviseTable(table, upload, today) {
     );
   }
   const storedZones = new Map(table.zones.map(zone => [zone.id, zone]));
-  const named = new Set(upload.remove);
+  const named = new Set();
 
   function revise(given) {
     const { id, version, editedFields } = uploadedZoneRules.validateSync(given);
@@ -84,9 +89,7 @@ export function reviseTable(table, upload, today) {
     return stored && isSameZone(stored, revised) ? [] : [revised];
   }
 
-  const faults = upload.remove
-    .filter(id => !storedZones.has(id))
-    .map(id => [`remove.${id}`, 'There is no such zone']);
+  const faults = [];
   const changed = upload.zones.flatMap((given, place) => {
     try {
       return revise(given);
@@ -97,5 +100,5 @@ export function reviseTable(table, upload, today) {
     }
   });
   if (faults.length) throw invalid(faults);
-  return { changed, removed: upload.remove };
+  return changed;
 }

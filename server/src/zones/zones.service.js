@@ -25,7 +25,9 @@ const MOST_PACKED_BYTES = 1_500_000;
 const packForPhones = table =>
   packZoneTable({
     ...table,
-    zones: table.zones.map(({ editedFields, ...zone }) => zone),
+    zones: table.zones
+      .filter(zone => !zone.isWithdrawn)
+      .map(({ editedFields, ...zone }) => zone),
   });
 
 function requireFitsOnPhones(table) {
@@ -79,15 +81,14 @@ export class ZonesService {
     return database.transaction(async () => {
       await lockTable(database);
       const table = await readTable(database);
-      const revision = reviseTable(table, upload, londonDate(clock.now()));
-      const { changed, removed } = revision;
+      const changed = reviseTable(table, upload, londonDate(clock.now()));
       let { version } = table;
-      if (changed.length || removed.length) {
+      if (changed.length) {
         version += 1;
-        await writeRevision(database, revision, version, new Date(clock.now()));
+        await writeRevision(database, changed, version, new Date(clock.now()));
         requireFitsOnPhones(await readTable(database));
       }
-      return { version, changed: changed.map(zone => zone.id), removed };
+      return { version, changed: changed.map(zone => zone.id) };
     });
   }
 }

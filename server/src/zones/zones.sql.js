@@ -26,8 +26,7 @@ export async function readTable(db) {
   };
 }
 
-export async function writeRevision(db, { changed, removed }, version, at) {
-  await db.query('DELETE FROM zones WHERE id = ANY($1)', [removed]);
+export async function writeRevision(db, changed, version, at) {
   for (const { editedFields, ...details } of changed) {
     await db.query(
       `INSERT INTO zones (id, details, edited_fields, version, updated_at)

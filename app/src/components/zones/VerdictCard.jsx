@@ -11,7 +11,8 @@ import Row from '../layout/Row';
 
 /** The answer for this vehicle now, and the reason for it. */
 export default function VerdictCard({ zone, vehicle, verdict }) {
-  const { solid, onSolid, soft, onSoft } = usePalette()[verdict.tone];
+  const palette = usePalette();
+  const { solid, onSolid, soft, onSoft } = palette[verdict.tone];
   return (
     <View style={[styles.card, { backgroundColor: soft }]}>
       <Row accessible style={[styles.part, { backgroundColor: solid }]}>
@@ -26,7 +27,9 @@ export default function VerdictCard({ zone, vehicle, verdict }) {
             {verdict.subline}
           </Words>
         </Column>
-        <Glyph name={verdict.icon} size={44} color={onSolid} />
+        <View style={[styles.disc, { backgroundColor: palette.heroLine }]}>
+          <Glyph name={verdict.icon} size={32} color={onSolid} />
+        </View>
       </Row>
       <Column gap="sm" style={styles.part}>
         {vehicle && (
@@ -49,5 +52,6 @@ export default function VerdictCard({ zone, vehicle, verdict }) {
 const styles = StyleSheet.create({
   card: { borderRadius: radius.lg, overflow: 'hidden' },
   part: { padding: space.lg },
+  disc: { padding: space.sm, borderRadius: radius.round },
   name: { flexShrink: 1 },
 });

@@ -2,7 +2,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { formatDay } from '@zoneahead/core/format/dates';
 import { zoneless } from '@zoneahead/core/time/calendar';
 import { londonClock } from '@zoneahead/core/time/london';
-import { describeWindows } from '@zoneahead/core/zones/hoursWording';
 import { shareOfDay, weekAhead } from '@zoneahead/core/zones/weekAhead';
 import { radius } from '../../config/tokens';
 import { themedSheet } from '../../hooks/usePalette';
@@ -24,11 +23,10 @@ function useColumnWidths() {
   return [DAY_WIDTH, HOURS_WIDTH].map(width => ({ width: width * scale }));
 }
 
-function DayBar({ day: { date, windows, spans, isHoliday }, color, nowShare }) {
+function DayBar({ day: { date, hours, spans, isHoliday }, color, nowShare }) {
   const styles = useSheet();
   const [dayColumn, hoursColumn] = useColumnWidths();
   const isToday = nowShare !== null;
-  const hours = describeWindows(windows) || 'Free';
   const text = {
     kind: 'detail',
     muted: !isToday,
@@ -95,11 +93,18 @@ function HourAxis() {
   );
 }
 
-/** The next seven days' hours as bars of `color`, with a needle at `now`. */
+const isAllDay = ({ spans }) => spans.some(({ from, to }) => to - from === 1);
+
+/**
+ * The next seven days' hours as bars of `color`, with a needle at `now`. One
+ * bar serves a week with no break in it.
+ */
 export default function WeekChart({ zone, now, color }) {
+  const week = weekAhead(zone, now);
+  const days = week.every(isAllDay) ? week.slice(0, 1) : week;
   return (
     <Column gap="sm">
-      {weekAhead(zone, now).map((day, daysAway) => (
+      {days.map((day, daysAway) => (
         <DayBar
           key={day.date}
           day={day}

@@ -7,10 +7,13 @@ import PayingSection from './PayingSection';
 import RuleSections from './RuleSections';
 import SmallPrint from './SmallPrint';
 import VerdictCard from './VerdictCard';
-import { NOT_COVERED, zoneVerdict } from './zoneVerdict';
+import { zoneVerdict } from './zoneVerdict';
 
-/** Everything about a zone, leading with what it means for `vehicle` now. */
-export default function ZoneDetails({ zone, vehicle }) {
+/**
+ * Everything about a zone, leading with what it means for `vehicle` now.
+ * Children go beneath that answer.
+ */
+export default function ZoneDetails({ zone, vehicle, children }) {
   const now = useMinute();
   const verdict = zoneVerdict(zone, vehicle, now);
   const shown = { zone, vehicle, verdict, now };
@@ -18,15 +21,14 @@ export default function ZoneDetails({ zone, vehicle }) {
   return (
     <Column gap="xxl">
       <Column>
+        <VerdictCard {...shown} />
         {!zone.polygon && (
           <Notice
             tone="caution"
-            icon={NOT_COVERED.icon}
-            title={NOT_COVERED.badge}
             message="We don't have this zone's boundary, so we can't warn you about it or add it to a trip's total. Watch for its signs."
           />
         )}
-        <VerdictCard {...shown} />
+        {children}
         <HoursCard {...shown} />
       </Column>
       {verdict.applies && <PayingSection {...shown} />}

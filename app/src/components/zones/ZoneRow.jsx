@@ -7,7 +7,7 @@ import Pill from '../common/Pill';
 import Words from '../common/Words';
 import ZoneRoundel from '../common/ZoneRoundel';
 import Column from '../layout/Column';
-import { NOT_COVERED, zoneVerdict } from './zoneVerdict';
+import { zoneVerdict } from './zoneVerdict';
 
 const describeDistance = metres =>
   metres === 0
@@ -27,7 +27,6 @@ function footnoteFor(zone, { outcome, applies, dailyPence, isUnconfirmed }) {
 export default function ZoneRow({ zone, vehicle, distanceM, onPress }) {
   const now = useMinute();
   const verdict = zoneVerdict(zone, vehicle, now);
-  const { tone, badge } = zone.polygon ? verdict : NOT_COVERED;
   const footnote = footnoteFor(zone, verdict);
   const status = describeStatus(zone, now);
   return (
@@ -41,8 +40,8 @@ export default function ZoneRow({ zone, vehicle, distanceM, onPress }) {
         <Column gap={null} style={styles.verdict}>
           <Pill
             solid={Boolean(zone.polygon) && verdict.outcome !== 'free'}
-            tone={tone}
-            label={badge}
+            tone={verdict.tone}
+            label={verdict.badge}
             style={styles.badge}
           />
           {footnote && (

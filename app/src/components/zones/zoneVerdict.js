@@ -2,14 +2,24 @@ import { formatPence } from '@zoneahead/core/format/amounts';
 import { assessZone } from '@zoneahead/core/zones/assessZone';
 import { OUTCOME_LOOKS } from './outcomeLooks';
 
-export const NOT_COVERED = {
+const NOT_COVERED = {
   tone: 'neutral',
   icon: 'map-marker-off',
   badge: 'Not covered',
+  headline: 'Not covered',
 };
 
-function wordsFor(zone, { outcome, applies, dailyPence, penaltyPence }) {
-  const price = formatPence(dailyPence);
+function describeLiability(zone, { applies, dailyPence }) {
+  if (!applies) return 'Does not apply to this vehicle';
+  return zone.prohibits
+    ? 'No entry during its hours'
+    : `${formatPence(dailyPence)} estimate during its hours`;
+}
+
+function wordsFor(zone, assessment) {
+  const { outcome, applies, pence, penaltyPence } = assessment;
+  const subline = describeLiability(zone, assessment);
+  if (!zone.polygon) return { ...NOT_COVERED, subline };
   if (outcome === 'ban') {
     return {
       badge: 'No entry',
@@ -20,22 +30,12 @@ function wordsFor(zone, { outcome, applies, dailyPence, penaltyPence }) {
     };
   }
   if (outcome === 'charge') {
+    const price = formatPence(pence);
     return { badge: price, headline: price, subline: 'Estimate for the day' };
   }
-  if (!applies) {
-    return {
-      badge: 'Free',
-      headline: 'Nothing to pay',
-      subline: 'Does not apply to this vehicle',
-    };
-  }
-  return {
-    badge: 'Free now',
-    headline: 'Free right now',
-    subline: zone.prohibits
-      ? 'No entry during its hours'
-      : `${price} estimate during its hours`,
-  };
+  return applies
+    ? { badge: 'Free now', headline: 'Free right now', subline }
+    : { badge: 'Free', headline: 'Nothing to pay', subline };
 }
 
 /** A zone's assessment, with the tone, icon and words that show it. */

@@ -4,15 +4,13 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import axios from 'axios';
 import { SECOND_MS } from '@zoneahead/core/time/units';
+import { MOST_FILE_BYTES, tooLarge } from './parseBoundaryFile.js';
 
 const EXTENSIONS = ['.geojson', '.json', '.zip'];
-const MOST_FILE_BYTES = 20_000_000;
 const DOWNLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 
 async function readSmallFile(path) {
-  if ((await stat(path)).size > MOST_FILE_BYTES) {
-    throw new Error(`It is over ${MOST_FILE_BYTES / 1e6} MB`);
-  }
+  if ((await stat(path)).size > MOST_FILE_BYTES) throw tooLarge();
   return readFile(path);
 }
 

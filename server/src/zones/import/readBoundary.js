@@ -2,8 +2,7 @@ import { area } from '@turf/area';
 import GeoJSONWriter from 'jsts/org/locationtech/jts/io/GeoJSONWriter.js';
 import BufferOp from 'jsts/org/locationtech/jts/operation/buffer/BufferOp.js';
 import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
-import proj4 from 'proj4';
-import readShapefiles from 'shpjs';
+import { fromNationalGrid } from '../../imports/nationalGrid.js';
 import {
   boundsHold,
   checkOutline,
@@ -13,36 +12,17 @@ import {
   requireInUk,
   toJsts,
 } from '../outlineChecks.js';
+import { parseBoundaryFile } from './parseBoundaryFile.js';
 
 // Tight enough to refuse Bristol's proposed boundary, which is 6% smaller.
 const AREA_TOLERANCE = 0.05;
 const SLIVER_M2 = 25;
 
-// EPSG:27700, with Ordnance Survey's Helmert shift to WGS84.
-const NATIONAL_GRID = proj4(
-  '+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy +towgs84=446.448,-125.157,542.06,0.15,0.247,0.842,-20.489 +units=m',
-);
-
-async function parse(bytes) {
-  const isZip = bytes.toString('latin1', 0, 2) === 'PK';
-  try {
-    return isZip
-      ? await readShapefiles(bytes)
-      : JSON.parse(new TextDecoder().decode(bytes));
-  } catch {
-    throw new OutlineFault(
-      isZip
-        ? 'The zip holds no readable shapefile'
-        : 'It is neither GeoJSON in UTF-8 nor a zipped shapefile',
-    );
-  }
-}
-
 // The numbers decide, because London's file is labelled WGS84 and is not.
 function toWgs84(parts) {
   const isInMetres = Math.abs(parts[0][0][0][1]) > 180;
   return mapPositions(parts, at =>
-    (isInMetres ? NATIONAL_GRID.inverse(at) : at).map(degrees =>
+    (isInMetres ? fromNationalGrid(at) : at).map(degrees =>
       Number(degrees.toFixed(7)),
     ),
   );
@@ -87,7 +67,7 @@ function requireExpected(outline, { centre, areaKm2 }) {
 
 /** A published file as one clean WGS84 MultiPolygon, or an OutlineFault. */
 export async function readBoundary(bytes, expected) {
-  const parts = toWgs84(polygonsIn(await parse(bytes)));
+  const parts = toWgs84(polygonsIn(await parseBoundaryFile(bytes)));
   requireInUk(parts);
   const joined = dissolve(withoutSlivers(parts).flatMap(repair));
   const outline = checkOutline(outlineOf(withoutSlivers(joined)));
