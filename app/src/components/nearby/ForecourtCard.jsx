@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { formatMoment } from '@zoneahead/core/format/dates';
+import { formatPumpPrice, mayBeOutOfDate } from '@zoneahead/core/fuel/prices';
+import Pill from '../common/Pill';
+import Words from '../common/Words';
+import Column from '../layout/Column';
+import NearbyCard from './NearbyCard';
+
+export default function ForecourtCard({ where, ...card }) {
+  const { brand, address, price, pricedAt, isCheapest, isMotorway } =
+    card.place;
+  return (
+    <NearbyCard
+      {...card}
+      title={brand}
+      subtitle={address}
+      trailing={
+        <Column gap={null} style={styles.price}>
+          <Words kind="statistic">{formatPumpPrice(price)}</Words>
+          {isCheapest && (
+            <Pill solid tone="good" label="Cheapest" style={styles.badge} />
+          )}
+        </Column>
+      }
+      details={[
+        { icon: 'directions', text: where, tone: 'info' },
+        isMotorway && { icon: 'highway', text: 'Motorway services' },
+      ]}
+    >
+      <Words muted kind="caption">
+        Updated {formatMoment(pricedAt, card.now)}
+        {mayBeOutOfDate(pricedAt, card.now) && ' · may be out of date'}
+      </Words>
+    </NearbyCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { alignItems: 'flex-end' },
+  badge: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,110 @@
+import { StyleSheet } from 'react-native';
+import { describeOpening } from '@zoneahead/core/parking/opening';
+import { radius, space } from '../../config/tokens';
+import { usePalette } from '../../hooks/usePalette';
+import Glyph from '../common/Glyph';
+import IconTile from '../common/IconTile';
+import Panel from '../common/Panel';
+import Words from '../common/Words';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
+
+function Detail({ icon, text, tone }) {
+  const palette = usePalette();
+  const color = palette[tone]?.ink ?? palette.muted;
+  return (
+    <Row gap="xs" style={styles.detail}>
+      <Glyph name={icon} size={16} color={color} />
+      <Words kind="detail" color={color} style={styles.shrinking}>
+        {text}
+      </Words>
+    </Row>
+  );
+}
+
+function ZoneStrip({ outcome, headline, detail }) {
+  const { tone, icon } = OUTCOME_LOOKS[outcome];
+  const { soft, onSoft, ink } = usePalette()[tone];
+  return (
+    <Row gap="sm" style={[styles.strip, { backgroundColor: soft }]}>
+      <Glyph name={outcome === 'ban' ? icon : 'alert'} size={16} color={ink} />
+      <Words kind="detail" color={onSoft} style={styles.shrinking}>
+        <Words kind="detail" color={onSoft} style={styles.headline}>
+          {headline}
+        </Words>
+        {` · ${detail}`}
+      </Words>
+    </Row>
+  );
+}
+
+function openingDetail({ openings }, now) {
+  const opening = describeOpening(openings, now);
+  return (
+    opening && {
+      icon: 'clock-outline',
+      text: opening.text,
+      tone: opening.isOpen ? 'good' : 'danger',
+    }
+  );
+}
+
+/** A place in a list. Each of `details` is `{ icon, text, tone }`, or falsy. */
+export default function NearbyCard({
+  place,
+  now,
+  zoneCost,
+  icon,
+  title,
+  subtitle,
+  trailing,
+  details = [],
+  hint = 'Opens directions in your maps app',
+  onPress,
+  children,
+}) {
+  const shown = [openingDetail(place, now), ...details].filter(Boolean);
+  return (
+    <Panel testID="nearby-place" accessibilityHint={hint} onPress={onPress}>
+      <Row>
+        {icon && <IconTile icon={icon} />}
+        <Column fill gap={null}>
+          <Words kind="title" numberOfLines={3}>
+            {title}
+          </Words>
+          <Words muted numberOfLines={3}>
+            {subtitle}
+          </Words>
+        </Column>
+        {trailing}
+      </Row>
+      {shown.length > 0 && (
+        <Column gap="xs">
+          <Row wrap style={styles.details}>
+            {shown.map(detail => (
+              <Detail key={detail.icon} {...detail} />
+            ))}
+          </Row>
+          {children}
+        </Column>
+      )}
+      {zoneCost && <ZoneStrip {...zoneCost} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { rowGap: space.xs },
+  detail: { maxWidth: '100%' },
+  shrinking: { flexShrink: 1 },
+  headline: { fontWeight: '700' },
+  strip: {
+    margin: -space.lg,
+    marginTop: 0,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+  },
+});

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import {
+  bookingDomain,
+  fillTemplate,
+} from '@zoneahead/core/bookings/bookingLink';
+import {
+  isNorthernIrish,
+  PARTNER_RADIUS_M,
+} from '@zoneahead/core/bookings/motBooking';
+import { roughNationAt } from '@zoneahead/core/geometry/nations';
+import StateMessage from '../../components/common/StateMessage';
+import Page from '../../components/layout/Page';
+import BookingIntro from '../../components/nearby/BookingIntro';
+import Finder from '../../components/nearby/Finder';
+import MapTag from '../../components/nearby/MapTag';
+import PartnerCard from '../../components/nearby/PartnerCard';
+import SharingSheet from '../../components/nearby/SharingSheet';
+import { useMotBooking } from '../../hooks/useMotBooking';
+import { useNearbySearch } from '../../hooks/useNearbySearch';
+import { useVehicle } from '../../hooks/useVehicle';
+
+const PARTNERS = {
+  title: 'Book MOT',
+  noun: 'partner garage',
+  icon: 'car-wrench',
+  idOf: partner => partner.id,
+  nameOf: partner => partner.name,
+  Card: PartnerCard,
+  Pin: ({ isChosen }) => <MapTag icon="wrench" isChosen={isChosen} />,
+};
+
+function PartnerFinder({ vehicle, navigation }) {
+  const { details, recordVisit } = useMotBooking(vehicle);
+  const search = useNearbySearch('partners', PARTNER_RADIUS_M);
+  const [partner, setPartner] = useState(null);
+  const isInNorthernIreland = search.result
+    ? roughNationAt(search.result.centre) === 'Northern Ireland'
+    : isNorthernIrish(details.postcode);
+
+  function openBookingPage() {
+    const template = partner.bookingUrlTemplate;
+    setPartner(null);
+    recordVisit(partner);
+    navigation.navigate('PartnerPage', {
+      name: partner.name,
+      domain: bookingDomain(template),
+      url: fillTemplate(template, details),
+    });
+  }
+
+  return (
+    <>
+      <Finder
+        subject={PARTNERS}
+        search={search}
+        places={search.result?.places}
+        vehicle={vehicle}
+        onChoose={setPartner}
+        isEmptyExplained={isInNorthernIreland}
+        intro={
+          <BookingIntro
+            vehicle={vehicle}
+            motExpiry={details.motExpiry}
+            isInNorthernIreland={isInNorthernIreland}
+          />
+        }
+      />
+      {partner && (
+        <SharingSheet
+          partner={partner}
+          details={details}
+          onContinue={openBookingPage}
+          onClose={() => setPartner(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function BookMot({ route, navigation }) {
+  const vehicle = useVehicle(route.params.vehicleId);
+  if (vehicle)
+    return <PartnerFinder vehicle={vehicle} navigation={navigation} />;
+  return (
+    <Page title={PARTNERS.title}>
+      <StateMessage
+        icon="car-off"
+        title="This vehicle has been removed"
+        message="Choose another from your garage to book its MOT."
+        action={{
+          label: 'Open garage',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Garage' }),
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+import {
+  formatPumpPrice,
+  FUEL_RADIUS_M,
+  rankStations,
+  usualGrade,
+} from '@zoneahead/core/fuel/prices';
+import Choices from '../../components/common/Choices';
+import Finder from '../../components/nearby/Finder';
+import ForecourtCard from '../../components/nearby/ForecourtCard';
+import MapTag from '../../components/nearby/MapTag';
+import SourceCredit from '../../components/nearby/SourceCredit';
+import { useDirections } from '../../hooks/useDirections';
+import { useGarage } from '../../hooks/useGarage';
+import { useNearbySearch } from '../../hooks/useNearbySearch';
+
+const STATIONS = {
+  title: 'Fuel',
+  noun: 'fuel station',
+  icon: 'gas-station',
+  idOf: station => station.siteId,
+  nameOf: station => `${station.brand}, ${formatPumpPrice(station.price)}`,
+  Card: ForecourtCard,
+  Pin: ({ place, isChosen }) => (
+    <MapTag
+      text={formatPumpPrice(place.price)}
+      isBest={place.isCheapest}
+      isChosen={isChosen}
+    />
+  ),
+};
+
+const GRADES = [
+  { value: 'E10', label: 'Petrol (E10)' },
+  { value: 'B7', label: 'Diesel (B7)' },
+];
+const ORDERS = [
+  { value: 'price', label: 'By price', icon: 'tag-outline' },
+  { value: 'distance', label: 'By distance', icon: 'map-marker-distance' },
+];
+
+const CREDIT = {
+  text: "Prices a litre, as forecourts report them to the government's Fuel Finder. Contains public sector information licensed under the Open Government Licence v3.0.",
+  link: {
+    label: 'Report an error',
+    url: 'https://www.gov.uk/guidance/report-an-error-in-fuel-prices-or-forecourt-details',
+  },
+};
+
+export default function FuelPrices({ route }) {
+  const { chosen, choose } = useGarage();
+  const [pickedGrade, setPickedGrade] = useState(null);
+  const [order, setOrder] = useState('price');
+  const grade = pickedGrade ?? usualGrade(chosen);
+  const search = useNearbySearch('fuel', FUEL_RADIUS_M, route.params?.place);
+  const stations = useMemo(
+    () => rankStations(search.result?.places ?? [], grade, order),
+    [search.result, grade, order],
+  );
+  const handOff = useDirections();
+
+  function changeVehicle(id) {
+    choose(id);
+    setPickedGrade(null);
+  }
+
+  return (
+    <Finder
+      subject={STATIONS}
+      search={search}
+      places={stations}
+      vehicle={chosen}
+      onChangeVehicle={changeVehicle}
+      onChoose={station => handOff(station, station.brand)}
+      controls={
+        <Choices
+          joined
+          label="Fuel"
+          options={GRADES}
+          value={grade}
+          onChange={setPickedGrade}
+        />
+      }
+      sorting={
+        <Choices
+          joined
+          label="Sort"
+          options={ORDERS}
+          value={order}
+          onChange={setOrder}
+        />
+      }
+      credit={<SourceCredit {...CREDIT} />}
+    />
+  );
+}

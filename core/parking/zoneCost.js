@@ -1,0 +1,29 @@
+import { formatPence } from '../format/amounts.js';
+import { listOf } from '../format/words.js';
+import { assessZone } from '../zones/assessZone.js';
+import { worstOutcome } from '../zones/seriousness.js';
+
+/**
+ * What it means to drive to a place inside all of `zones` at `time`, as
+ * `{ outcome, headline, detail }`, or null when it costs nothing.
+ */
+export function costOfEntering(zones, vehicle, time) {
+  const assessed = zones.map(zone => ({
+    zone,
+    ...assessZone(zone, vehicle, time),
+  }));
+  const outcome = worstOutcome(assessed);
+  if (outcome === 'free') return null;
+
+  const worst = assessed.filter(each => each.outcome === outcome);
+  const isUnconfirmed = worst.some(each => each.isUnconfirmed);
+  const total = formatPence(worst.reduce((sum, each) => sum + each.pence, 0));
+  const headlines = isUnconfirmed
+    ? { ban: 'You may be banned', charge: `Up to ${total} estimate` }
+    : { ban: 'Do not enter', charge: `${total} estimate` };
+  return {
+    outcome,
+    headline: headlines[outcome],
+    detail: `inside ${listOf(worst.map(({ zone }) => zone.shortName))}`,
+  };
+}
