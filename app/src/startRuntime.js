@@ -6,7 +6,7 @@ import { createShelves } from './services/shelves';
 import { createCourier } from './store/courier';
 import { createPersistence } from './store/persistence';
 import { rootReducer } from './store/rootReducer';
-import { openStoredData, signInExpired } from './store/slices/session';
+import { loseSignIn, openStoredData } from './store/slices/session';
 import { watchDevice } from './store/watchers/watchDevice';
 import { watchDrive } from './store/watchers/watchDrive';
 import { watchGarage } from './store/watchers/watchGarage';
@@ -48,7 +48,7 @@ export function startRuntime({ device, settings, clock }) {
     adapter: device.network.adapter,
     credentials,
     clock,
-    onExpired: () => store.dispatch(signInExpired()),
+    onExpired: refusal => store.dispatch(loseSignIn(refusal)),
   });
   tools.courier = createCourier({ ...tools, store });
 

@@ -38,17 +38,18 @@ export function createHttp({
 
   async function exchange(held) {
     const { accountId, refreshToken } = held;
-    const tokens = await asPublic({
+    const { tokens, refusal } = await asPublic({
       method: 'post',
       url: '/auth/refresh',
-      data: { refreshToken },
+      data: { accountId, refreshToken },
     }).then(
-      response => response.data,
-      fault => (isUnauthorised(fault) ? null : Promise.reject(fault)),
+      response => ({ tokens: response.data }),
+      fault =>
+        isUnauthorised(fault) ? { refusal: fault } : Promise.reject(fault),
     );
     if (credentials.current() !== held) return;
     await credentials.keep({ accountId, ...tokens });
-    if (!tokens) onExpired();
+    if (refusal) await onExpired(refusal);
   }
 
   function renew(stale) {

@@ -1,18 +1,20 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { selectOnboardingStep } from '../store/slices/onboarding';
 import { openStoredData, selectSession } from '../store/slices/session';
 
-/** Which part of the app shows: starting, unreadable, sign-in or app. */
+/** Which part shows: starting, unreadable, sign-in, onboarding or app. */
 export function useEntryStage() {
   const dispatch = useDispatch();
-  const { status, problem } = useSelector(selectSession);
+  const { status, problem, arrival } = useSelector(selectSession);
+  const step = useSelector(selectOnboardingStep);
   const stages = {
     'signed-out': 'sign-in',
     expired: 'sign-in',
-    'signed-in': 'app',
+    'signed-in': step ? 'onboarding' : 'app',
   };
   return {
     stage: stages[status] ?? status,
-    firstTab: 'Home',
+    firstTab: arrival.isNew ? 'Garage' : 'Home',
     problem,
     retry: () => dispatch(openStoredData()),
   };

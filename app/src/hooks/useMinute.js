@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { MINUTE_MS, SECOND_MS } from '@zoneahead/core/time/units';
 import { useClock } from './useDevice';
 
-function everySecond(check) {
+export function everySecond(check) {
   const timer = setInterval(check, SECOND_MS);
   return () => clearInterval(timer);
 }

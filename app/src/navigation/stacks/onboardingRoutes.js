@@ -1,1 +1,3 @@
-export const onboardingRoutes = [];
+import Onboarding from '../../screens/Onboarding/Onboarding';
+
+export const onboardingRoutes = [{ name: 'Onboarding', component: Onboarding }];

@@ -1,37 +1,81 @@
+import { StyleSheet } from 'react-native';
 import { signInRules } from '@zoneahead/core/schemas/account';
+import {
+  EmailField,
+  leadingTo,
+  PasswordField,
+  sending,
+} from '../../components/account/accountFields';
+import FormFault from '../../components/account/FormFault';
+import WelcomeHero from '../../components/account/WelcomeHero';
 import ActionButton from '../../components/common/ActionButton';
-import BrandMark from '../../components/common/BrandMark';
 import Notice from '../../components/common/Notice';
-import TextField from '../../components/common/TextField';
+import Words from '../../components/common/Words';
+import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
+import Row from '../../components/layout/Row';
+import { space } from '../../config/tokens';
 import { useRuledForm } from '../../hooks/useRuledForm';
-import { usePasswordSignIn } from '../../hooks/useSignIn';
+import { useExpiredEmail, usePasswordSignIn } from '../../hooks/useSignIn';
 
-export default function SignIn() {
+export default function SignIn({ navigation }) {
+  const expiredEmail = useExpiredEmail();
   const { run, isBusy, fault } = usePasswordSignIn();
-  const { control, handleSubmit } = useRuledForm(signInRules, {}, fault);
+  const form = useRuledForm(
+    signInRules,
+    { email: expiredEmail ?? '', password: '' },
+    fault,
+  );
+  const submit = form.handleSubmit(credentials => run(credentials));
+  const goTo = (screen, params) => () =>
+    navigation.navigate(screen, { email: form.getValues('email'), ...params });
+
   return (
-    <Page title="Sign in">
-      <BrandMark />
-      <TextField
-        control={control}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoCapitalize="none"
-      />
-      <TextField
-        control={control}
-        name="password"
-        label="Password"
-        secureTextEntry
-      />
-      {fault && <Notice tone="danger" message={fault.message} />}
-      <ActionButton
-        label="Sign in"
-        isBusy={isBusy}
-        onPress={handleSubmit(form => run(form))}
-      />
+    <Page hero={<WelcomeHero />}>
+      <Column>
+        {expiredEmail && (
+          <Notice
+            icon="lock-clock"
+            title="Please sign in again"
+            message="Your sign-in has ended. Everything saved on this phone is safe."
+          />
+        )}
+        <EmailField control={form.control} {...leadingTo(form, 'password')} />
+        <PasswordField control={form.control} {...sending(submit)} />
+        <ActionButton
+          label="Forgot password?"
+          look="plain"
+          scale="small"
+          style={styles.forgot}
+          onPress={goTo('EmailEntry', { purpose: 'reset-password' })}
+        />
+        <FormFault fault={fault} form={form} />
+        <ActionButton label="Sign in" isBusy={isBusy} onPress={submit} />
+        <ActionButton
+          label="Email me a link"
+          icon="email-fast"
+          look="tonal"
+          onPress={goTo('EmailEntry', { purpose: 'sign-in' })}
+        />
+        <Row wrap gap={null} style={styles.newcomer}>
+          <Words muted>New here?</Words>
+          <ActionButton
+            label="Create an account"
+            look="plain"
+            scale="small"
+            onPress={goTo('CreateAccount')}
+          />
+        </Row>
+      </Column>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  forgot: {
+    alignSelf: 'flex-end',
+    marginTop: -space.md,
+    marginBottom: -space.sm,
+  },
+  newcomer: { justifyContent: 'center' },
+});

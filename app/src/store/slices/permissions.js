@@ -11,12 +11,14 @@ const slice = createSlice({
   },
 });
 
+export const { permissionRead } = slice.actions;
+
 const recording =
   verb =>
   name =>
   async (dispatch, getState, { device }) => {
     const status = await device.permissions[verb](name);
-    dispatch(slice.actions.permissionRead({ name, status }));
+    dispatch(permissionRead({ name, status }));
     return status;
   };
 

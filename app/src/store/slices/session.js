@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { accountRequests } from '../../services/accountRequests';
 import { signInRequests } from '../../services/signInRequests';
+import { toastDone } from '../../utils/toasts';
 import {
   accountClosed,
   accountClosing,
@@ -11,9 +13,21 @@ import { profileReceived } from './profile';
 const slice = createSlice({
   name: 'session',
   // An expired sign-in keeps its account open, so that a drive carries on.
-  initialState: { status: 'starting', accountId: null, isPhoneOpen: false },
+  initialState: {
+    status: 'starting',
+    accountId: null,
+    isPhoneOpen: false,
+    arrival: {},
+  },
   reducers: {
-    signInRenewed: state => ({ ...state, status: 'signed-in' }),
+    signedIn: (state, { payload: arrival }) => ({
+      ...state,
+      status: 'signed-in',
+      arrival,
+    }),
+    reclaimExplained(state) {
+      state.arrival.wasReclaimed = false;
+    },
     signInExpired: state => ({ ...state, status: 'expired' }),
     openingFailed: (state, { payload: problem }) => ({
       ...state,
@@ -36,8 +50,8 @@ const slice = createSlice({
       })),
 });
 
-export const { signInExpired } = slice.actions;
-const { signInRenewed, openingFailed } = slice.actions;
+export const { reclaimExplained, signInExpired } = slice.actions;
+const { signedIn, openingFailed } = slice.actions;
 
 export const selectSession = state => state.session;
 export const selectAccountId = state => state.session.accountId;
@@ -68,9 +82,22 @@ const closeAccount =
     dispatch(accountClosed());
   };
 
-/** Takes the server's `{ user, accessToken, refreshToken }`. */
+const eraseAccount =
+  () =>
+  async (dispatch, getState, { persistence }) => {
+    const accountId = selectAccountId(getState());
+    await dispatch(closeAccount());
+    await persistence.eraseAccount(accountId);
+    toastDone('Your account has been deleted.');
+  };
+
+/** The server has refused to renew the sign-in. */
+export const loseSignIn = ({ code }) =>
+  code === 'account-deleted' ? eraseAccount() : signInExpired();
+
+/** Takes the server's answer to any kind of sign-in. */
 export const enterAccount =
-  ({ user, ...tokens }) =>
+  ({ user, accessToken, refreshToken, ...arrival }) =>
   async (dispatch, getState, { credentials, persistence }) => {
     const accountId = user.id;
     const openId = selectAccountId(getState());
@@ -81,14 +108,40 @@ export const enterAccount =
     }
     dispatch(profileReceived(user));
     await persistence.flush();
-    await credentials.keep({ accountId, ...tokens });
-    dispatch(signInRenewed());
+    await credentials.keep({ accountId, accessToken, refreshToken });
+    dispatch(signedIn(arrival));
   };
 
-export const signInWithPassword =
+const enteringBy =
+  request =>
   form =>
   async (dispatch, getState, { http }) =>
-    dispatch(enterAccount(await signInRequests.withPassword(http, form)));
+    dispatch(enterAccount(await request(http, form)));
+
+export const signUp = enteringBy(signInRequests.signUp);
+export const signInWithPassword = enteringBy(signInRequests.withPassword);
+export const signInWithEmail = enteringBy(signInRequests.withEmail);
+export const signInWithNewPassword = enteringBy(signInRequests.withNewPassword);
+
+/** Gives back the form, which is what a resend needs. */
+export const requestSignInEmail =
+  form =>
+  (dispatch, getState, { http }) =>
+    signInRequests.sendEmail(http, form).then(() => form);
+
+/** Gives `{ email, isNew }` for an emailed link or code, and leaves it unused. */
+export const checkEvidence =
+  evidence =>
+  (dispatch, getState, { http }) =>
+    signInRequests.check(http, evidence);
+
+/** Signs in if the code is all that is needed; otherwise gives it back, checked. */
+export const submitEmailCode = evidence => async dispatch => {
+  const { isNew } = await dispatch(checkEvidence(evidence));
+  if (isNew || evidence.purpose !== 'sign-in') return evidence;
+  await dispatch(signInWithEmail(evidence));
+  return null;
+};
 
 export const signOut =
   () =>
@@ -96,7 +149,14 @@ export const signOut =
     const { refreshToken } = credentials.current();
     await dispatch(closeAccount());
     // Offline, the token cannot be revoked, but no copy of it remains.
-    signInRequests.revoke(http, refreshToken).catch(() => {});
+    signInRequests.revoke(http, { refreshToken }).catch(() => {});
+  };
+
+export const deleteAccount =
+  form =>
+  async (dispatch, getState, { http }) => {
+    await accountRequests.erase(http, form);
+    await dispatch(eraseAccount());
   };
 
 export default slice.reducer;

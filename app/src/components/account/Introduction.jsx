@@ -1,0 +1,20 @@
+import IconTile from '../common/IconTile';
+import Words from '../common/Words';
+import Column from '../layout/Column';
+
+/** What a short form is for, above its fields. */
+export default function Introduction({ icon, tone, title, children }) {
+  return (
+    <Column>
+      <IconTile icon={icon} tone={tone} size={56} />
+      <Column gap="xs">
+        <Words kind="statistic" role="heading" aria-level={2}>
+          {title}
+        </Words>
+        <Words muted kind="lead">
+          {children}
+        </Words>
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,10 @@
+export const accountRequests = {
+  read: http => http.get('/me'),
+  setPushToken: (http, pushToken) =>
+    http.asDriver({ method: 'patch', url: '/me', data: { pushToken } }),
+  setPassword: (http, form) => http.post('/me/password', form),
+  sendConfirmation: (http, form) => http.post('/me/email', form),
+  confirmEmail: (http, evidence) => http.post('/me/email/confirm', evidence),
+  erase: (http, form) => http.post('/me/delete', form),
+  referrals: http => http.get('/referrals'),
+};
