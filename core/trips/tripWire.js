@@ -15,3 +15,13 @@ const convertingTimes = convert => trip => ({
 export const tripToWire = convertingTimes(time => new Date(time).toISOString());
 
 export const tripFromWire = convertingTimes(Date.parse);
+
+const convertingRoutes = convert => plan => ({
+  ...plan,
+  direct: convert(plan.direct),
+  avoiding: plan.avoiding && convert(plan.avoiding),
+});
+
+export const planToWire = convertingRoutes(tripToWire);
+
+export const planFromWire = convertingRoutes(tripFromWire);

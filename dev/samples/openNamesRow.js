@@ -4,7 +4,7 @@ const COLUMN_COUNT = 34;
 export function openNamesRow(place) {
   const { name, englishName, type, x, y, district, town, county } = place;
   const cells = {
-    0: `${x}-${y}-${type}`,
+    0: `${Math.round(x)}-${Math.round(y)}-${type}`,
     2: name,
     4: englishName,
     5: englishName && 'eng',

@@ -26,7 +26,7 @@ function townPlaces() {
   const large = towns.filter(town => town.population >= LEAST_HUB_POPULATION);
   const hubs = large.filter(town => !hubOf(town, large));
   return towns.map((town, rank) => {
-    const hub = hubOf(town, hubs);
+    const hub = hubOf(town, hubs) ?? hubOf(town, towns);
     return {
       id: `town-${rank}`,
       kind: 'town',

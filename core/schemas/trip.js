@@ -1,0 +1,134 @@
+import { array, boolean, object, string, tuple } from 'yup';
+import { metresBetween } from '../geometry/distance.js';
+import { decodeRoute } from '../geometry/routeLine.js';
+import { isInUkBounds } from '../geometry/uk.js';
+import { distancesAlong } from '../trips/timedRoute.js';
+import { TRIP_STATUSES } from '../trips/tripStatus.js';
+import {
+  idField,
+  momentField,
+  numberField,
+  textField,
+  wholeNumberField,
+} from './fields.js';
+import { LONGEST_LABEL, placeField } from './place.js';
+import { vehicleChangeRules } from './vehicle.js';
+
+const SAME_PLACE_M = 25;
+
+// Each is at least twice what Land's End to John o' Groats needs.
+const LONGEST_ROUTE_M = 3_000_000;
+const LONGEST_ROUTE_S = 72 * 60 * 60;
+const LONGEST_POLYLINE = 300_000;
+const MOST_TURNS = 2000;
+const MOST_ROAD_NAMES = 30;
+
+/** All that a zone's price can depend on. */
+export const PRICING_FACTS = [
+  'category',
+  'fuelType',
+  'hybridFuel',
+  'firstUsedDate',
+  'euroStandard',
+  'zoneCompliant',
+  'autoPay',
+  'historicTaxClass',
+  'exemptZoneIds',
+];
+
+const departure = momentField().test(
+  'this-century',
+  'Check the year',
+  text => text == null || text.startsWith('20'),
+);
+
+// The items of an overlong list are not worth checking one by one.
+const listField = (item, most) =>
+  array()
+    .max(most)
+    .when((_, rules, { value }) =>
+      value?.length > most ? rules : rules.of(item),
+    );
+
+const roadNames = listField(
+  textField(LONGEST_LABEL).required(),
+  MOST_ROAD_NAMES,
+).default([]);
+
+export const tripEndRules = object({
+  origin: placeField('Choose where you start'),
+  destination: placeField('Choose a destination').test(
+    'elsewhere',
+    'Choose a destination away from the start',
+    (destination, { parent: { origin } }) =>
+      !(
+        destination &&
+        origin &&
+        metresBetween(origin, destination) < SAME_PLACE_M
+      ),
+  ),
+});
+
+const journeyRules = tripEndRules.shape({
+  departAt: departure.required('Choose when you leave'),
+});
+
+/** It carries the vehicle's facts, since the server may not have it yet. */
+export const planRules = journeyRules.shape({
+  vehicle: vehicleChangeRules.pick(PRICING_FACTS).nullable().default(null),
+});
+
+function isUkRoute(routePolyline) {
+  const points = decodeRoute(routePolyline);
+  return (
+    points.length > 1 &&
+    isInUkBounds(points[0]) &&
+    distancesAlong(points).pop() <= LONGEST_ROUTE_M
+  );
+}
+
+const runsForward = timing =>
+  timing.every(
+    (mark, i) =>
+      !i || (mark?.[0] >= timing[i - 1]?.[0] && mark[1] >= timing[i - 1][1]),
+  );
+
+const isPolyline = text =>
+  typeof text === 'string' &&
+  text.length <= LONGEST_POLYLINE &&
+  /^[?-~]+$/.test(text);
+
+export const newTripRules = journeyRules.shape({
+  id: idField().required(),
+  vehicleId: idField().nullable().default(null),
+  routePolyline: string().test(
+    'uk-route',
+    'Send a UK route of up to 3,000 km, as a polyline',
+    text => isPolyline(text) && isUkRoute(text),
+  ),
+  timing: listField(
+    tuple([
+      wholeNumberField(0, LONGEST_POLYLINE).required(),
+      numberField(0, LONGEST_ROUTE_S).required(),
+    ]).required(),
+    MOST_TURNS,
+  ).test(
+    'fits-route',
+    'The timing must run forward to the last point of the route',
+    (timing, { parent: { routePolyline } }) =>
+      Array.isArray(timing) &&
+      isPolyline(routePolyline) &&
+      runsForward(timing) &&
+      timing[timing.length - 1]?.[0] === decodeRoute(routePolyline).length - 1,
+  ),
+  distanceM: wholeNumberField(0, LONGEST_ROUTE_M).required(),
+  via: roadNames,
+  tolls: roadNames,
+  hasFerry: boolean().default(false),
+});
+
+export const tripChangeRules = object({
+  status: string().oneOf(TRIP_STATUSES),
+  departAt: departure,
+  vehicleId: idField().nullable(),
+});

@@ -1,0 +1,29 @@
+import { durationOf } from './timedRoute.js';
+
+/** The zones that ban or charge this vehicle on a priced trip, worst first. */
+export const costlyHits = ({ zoneHits }) =>
+  zoneHits
+    .filter(hit => hit.outcome !== 'free')
+    .sort(
+      (a, b) =>
+        (b.outcome === 'ban') - (a.outcome === 'ban') ||
+        b.chargePence - a.chargePence,
+    );
+
+const compareBans = (a, b) => a.prohibited.length - b.prohibited.length;
+
+/** Negative when price `a` is better: fewer bans, or as many for less money. */
+export const comparePrices = (a, b) =>
+  compareBans(a, b) || a.totalPence - b.totalPence;
+
+const compareRoutes = (a, b) =>
+  compareBans(a, b) ||
+  costlyHits(a).length - costlyHits(b).length ||
+  a.totalPence - b.totalPence ||
+  durationOf(a) - durationOf(b);
+
+/** The best of the routes that escape a ban or save money, or null. */
+export const bestWayRound = (direct, candidates) =>
+  candidates
+    .filter(route => comparePrices(route, direct) < 0)
+    .sort(compareRoutes)[0] ?? null;

@@ -1,0 +1,31 @@
+// A route's `timing` lists `[point number, seconds from departure]` for the end
+// of each turn-to-turn stretch. Within a stretch the speed is taken as even.
+import { metresBetween } from '../geometry/distance.js';
+import { decodeRoute } from '../geometry/routeLine.js';
+
+export const durationOf = ({ timing }) => timing[timing.length - 1][1];
+
+/** Metres from the start to each point. */
+export function distancesAlong(points) {
+  let metres = 0;
+  return points.map((point, i) =>
+    i ? (metres += metresBetween(points[i - 1], point)) : 0,
+  );
+}
+
+/** The route as `[{ lat, lng, atS }]`. */
+export function timedRoute({ routePolyline, timing }) {
+  const points = decodeRoute(routePolyline);
+  const along = distancesAlong(points);
+  const timed = [{ ...points[0], atS: 0 }];
+  timing.forEach(([last, endS], stretch) => {
+    const [first, startS] = timing[stretch - 1] ?? [0, 0];
+    const lengthM = along[last] - along[first];
+    for (let i = first + 1; i <= last; i++) {
+      const share = lengthM ? (along[i] - along[first]) / lengthM : 1;
+      const { lat, lng } = points[i];
+      timed.push({ lat, lng, atS: startS + share * (endS - startS) });
+    }
+  });
+  return timed;
+}

@@ -1,0 +1,100 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { quoteTrip } from '@zoneahead/core/trips/quoteTrip';
+import {
+  isOpen,
+  isUpcoming,
+  LATE_START_MS,
+} from '@zoneahead/core/trips/tripStatus';
+import { Refusal } from '../http/refusal.js';
+import { Database } from '../platform/database.js';
+import { CLOCK } from '../platform/tokens.js';
+import { findVehicle } from '../vehicles/vehicles.sql.js';
+import { ZonesService } from '../zones/zones.service.js';
+import { insertTrip, listTrips, lockTrip, updateTrip } from './trips.sql.js';
+
+const PAGE_SIZE = 15;
+
+/** An upcoming trip is priced afresh whenever it is read or changed. */
+@Injectable()
+@Dependencies(Database, ZonesService, CLOCK)
+export class TripsService {
+  constructor(database, zones, clock) {
+    Object.assign(this, { database, zones, clock });
+  }
+
+  async save(userId, details) {
+    const trip = await this.quote({ ...details, userId, status: 'planned' });
+    const saved = await insertTrip(this.database, trip);
+    if (!saved) {
+      throw new Refusal(409, 'trip-exists', 'This trip is already saved.');
+    }
+    return saved;
+  }
+
+  async change(userId, id, changes) {
+    const trip = await this.lock(userId, id);
+    if (!isOpen(trip)) {
+      throw new Refusal(409, 'trip-closed', `This trip is ${trip.status}.`);
+    }
+    return updateTrip(this.database, await this.quote({ ...trip, ...changes }));
+  }
+
+  read(userId, id) {
+    return this.database.transaction(async () => {
+      const trip = await this.lock(userId, id);
+      if (!(await this.isStale(trip))) return trip;
+      const fresh = await this.quote(trip);
+      await updateTrip(this.database, fresh);
+      return fresh;
+    });
+  }
+
+  async page(userId, query) {
+    const rows = await listTrips(this.database, {
+      ...query,
+      userId,
+      missedBefore: this.clock.now() - LATE_START_MS,
+      limit: PAGE_SIZE + 1,
+    });
+    const trips = [];
+    for (const row of rows.slice(0, PAGE_SIZE)) {
+      trips.push(
+        (await this.isStale(row)) ? await this.read(userId, row.id) : row,
+      );
+    }
+    return { trips, hasMore: rows.length > PAGE_SIZE };
+  }
+
+  async lock(userId, id) {
+    const trip = await lockTrip(this.database, userId, id);
+    if (!trip) {
+      throw new Refusal(404, 'no-such-trip', 'This trip was not found.');
+    }
+    return trip;
+  }
+
+  /** A trip outlives its vehicle, and is then priced as if there were none. */
+  async quote(trip) {
+    const vehicle = await findVehicle(
+      this.database,
+      trip.userId,
+      trip.vehicleId,
+    );
+    const table = await this.zones.current();
+    return quoteTrip(
+      { ...trip, vehicleId: vehicle?.id ?? null },
+      table,
+      vehicle,
+    );
+  }
+
+  async isStale(trip) {
+    if (!isUpcoming(trip, this.clock.now())) return false;
+    const { version } = await this.zones.current();
+    return (
+      trip.zoneTableVersion !== version ||
+      !isDeepStrictEqual(await this.quote(trip), trip)
+    );
+  }
+}
