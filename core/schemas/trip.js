@@ -2,6 +2,8 @@ import { array, boolean, object, string, tuple } from 'yup';
 import { metresBetween } from '../geometry/distance.js';
 import { decodeRoute } from '../geometry/routeLine.js';
 import { isInUkBounds } from '../geometry/uk.js';
+import { londonTime } from '../time/london.js';
+import { MINUTE_MS } from '../time/units.js';
 import { distancesAlong } from '../trips/timedRoute.js';
 import { TRIP_STATUSES } from '../trips/tripStatus.js';
 import {
@@ -14,6 +16,8 @@ import {
 import { LONGEST_LABEL, placeField } from './place.js';
 import { vehicleChangeRules } from './vehicle.js';
 
+const NO_ORIGIN = 'Choose where you start';
+const NO_DESTINATION = 'Choose a destination';
 const SAME_PLACE_M = 25;
 
 // Each is at least twice what Land's End to John o' Groats needs.
@@ -55,9 +59,9 @@ const roadNames = listField(
   MOST_ROAD_NAMES,
 ).default([]);
 
-export const tripEndRules = object({
-  origin: placeField('Choose where you start'),
-  destination: placeField('Choose a destination').test(
+const journeyRules = object({
+  origin: placeField(NO_ORIGIN),
+  destination: placeField(NO_DESTINATION).test(
     'elsewhere',
     'Choose a destination away from the start',
     (destination, { parent: { origin } }) =>
@@ -67,11 +71,21 @@ export const tripEndRules = object({
         metresBetween(origin, destination) < SAME_PLACE_M
       ),
   ),
-});
-
-const journeyRules = tripEndRules.shape({
   departAt: departure.required('Choose when you leave'),
 });
+
+/** In the form, an end can be the current location, which has no position yet. */
+export const planFormRules = now =>
+  object({
+    origin: object().required(NO_ORIGIN),
+    destination: object().required(NO_DESTINATION),
+    time: string().test(
+      'to-come',
+      'That time has passed',
+      (time, { parent: { isLater, date } }) =>
+        !isLater || londonTime(date, time) > now - MINUTE_MS,
+    ),
+  });
 
 /** It carries the vehicle's facts, since the server may not have it yet. */
 export const planRules = journeyRules.shape({

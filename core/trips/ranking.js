@@ -27,3 +27,15 @@ export const bestWayRound = (direct, candidates) =>
   candidates
     .filter(route => comparePrices(route, direct) < 0)
     .sort(compareRoutes)[0] ?? null;
+
+/** The ids of a trip's costly zones, by where on the route they lie. */
+export function unavoidedZones(trip) {
+  const groups = { atStart: [], atEnd: [], between: [] };
+  for (const { zoneId } of costlyHits(trip)) {
+    const stays = trip.visits.filter(visit => visit.zoneId === zoneId);
+    if (stays[0].enterS === 0) groups.atStart.push(zoneId);
+    else if (stays.pop().exitS === durationOf(trip)) groups.atEnd.push(zoneId);
+    else groups.between.push(zoneId);
+  }
+  return groups;
+}

@@ -33,10 +33,14 @@ function paintAreas(judged, level, paints) {
     }));
 }
 
-/** MapCanvas's `areas`, coloured by what they mean for a vehicle at a time. */
-export function useZoneAreas({ vehicle, time, zoom, zoneIds }) {
+/**
+ * MapCanvas's `areas`, coloured by what they mean for a vehicle at a time. A
+ * trip meets each zone at a different time, so it gives `ownOutcomes` by id.
+ */
+export function useZoneAreas({ vehicle, time, zoom, zoneIds, ownOutcomes }) {
   const zones = useSelector(selectZones);
-  const outcomes = useZoneOutcomes(vehicle, time);
+  const outcomesAtTime = useZoneOutcomes(vehicle, time);
+  const outcomes = ownOutcomes ?? outcomesAtTime;
   const paints = ZONE_PAINTS[usePalette().isNight ? 'night' : 'day'];
   const level = detailLevel(zoom);
   const wanted = zoneIds?.join();

@@ -1,17 +1,15 @@
-import { tripFromWire, tripToWire } from '@zoneahead/core/trips/tripWire';
+import {
+  planFromWire,
+  tripFromWire,
+  tripToWire,
+} from '@zoneahead/core/trips/tripWire';
 
 export const SAVE_TRIP = 'trip/save';
 export const CHANGE_TRIP = 'trip/change';
 
 export const tripRequests = {
-  async plan(http, request) {
-    const plan = await http.post('/trips/plan', tripToWire(request));
-    return {
-      ...plan,
-      direct: tripFromWire(plan.direct),
-      avoiding: plan.avoiding && tripFromWire(plan.avoiding),
-    };
-  },
+  plan: async (http, journey) =>
+    planFromWire(await http.post('/trips/plan', tripToWire(journey))),
   async page(http, query) {
     const { trips, next } = await http.get('/trips', query);
     return { trips: trips.map(tripFromWire), next };

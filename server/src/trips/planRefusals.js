@@ -44,3 +44,11 @@ export const plannerDown = cause =>
     ),
     { cause },
   );
+
+/** With no zones imported, every route would look free. */
+export const noZones = () =>
+  new Refusal(
+    503,
+    'no-zones',
+    'Zone prices are not available yet. Try again shortly.',
+  );

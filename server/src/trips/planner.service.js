@@ -10,6 +10,7 @@ import { RoutingFault } from '../routing/valhallaClient.js';
 import { ZonesService } from '../zones/zones.service.js';
 import {
   noRoute,
+  noZones,
   outsideUk,
   plannerDown,
   unreachable,
@@ -35,6 +36,7 @@ export class PlannerService {
     }
     const { vehicle, ...trip } = journey;
     const table = await this.zones.current();
+    if (!table.zones.length) throw noZones();
     const signal = AbortSignal.timeout(TIME_LIMIT_MS);
     const findRoutes = async excluding =>
       (await this.valhalla.trips({ ...journey, excluding }, signal)).map(

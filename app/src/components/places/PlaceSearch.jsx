@@ -1,14 +1,7 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../../config/tokens';
-import { useBackButton } from '../../hooks/useBackButton';
-import { themedSheet, usePalette } from '../../hooks/usePalette';
 import { usePlaceSearch, useRecentPlaces } from '../../hooks/usePlaceSearch';
-import RoundButton from '../common/RoundButton';
-import Words from '../common/Words';
-import Row from '../layout/Row';
+import Cover from '../layout/Cover';
 import PlaceMatches from './PlaceMatches';
 import PlaceShortcuts from './PlaceShortcuts';
 import PointPicker from './PointPicker';
@@ -28,16 +21,12 @@ export default function PlaceSearch(props) {
 }
 
 function Finder({ title, onPick, onPickHere, onClose }) {
-  const styles = useSheet();
-  const { isNight } = usePalette();
-  const { top } = useSafeAreaInsets();
   const [text, setText] = useState('');
   const [isOnMap, setIsOnMap] = useState(false);
   const search = usePlaceSearch(text);
   const { remember } = useRecentPlaces();
   const openMap = () => setIsOnMap(true);
   const goBack = isOnMap ? () => setIsOnMap(false) : onClose;
-  useBackButton(goBack);
 
   function pick(place) {
     remember(place);
@@ -45,20 +34,7 @@ function Finder({ title, onPick, onPickHere, onClose }) {
   }
 
   return (
-    <KeyboardAvoidingView
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.page, { paddingTop: top }]}
-    >
-      <StatusBar barStyle={isNight ? 'light-content' : 'dark-content'} />
-      <Row gap="xs" style={styles.bar}>
-        <RoundButton icon="arrow-left" label="Back" onPress={goBack} />
-        <Words kind="heading" role="heading" style={styles.title}>
-          {title}
-        </Words>
-      </Row>
+    <Cover title={title} onBack={goBack}>
       {isOnMap ? (
         <PointPicker near={search.near} onPick={onPick} />
       ) : (
@@ -75,12 +51,6 @@ function Finder({ title, onPick, onPickHere, onClose }) {
           )}
         </SearchPage>
       )}
-    </KeyboardAvoidingView>
+    </Cover>
   );
 }
-
-const useSheet = themedSheet(palette => ({
-  page: { backgroundColor: palette.page },
-  bar: { minHeight: 56, paddingHorizontal: space.sm },
-  title: { flex: 1 },
-}));

@@ -48,7 +48,7 @@ export const labelPoint =
       .nearest(http, { lat, lng })
       .catch(() => ({}));
     const coordinates = `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
-    return { lat, lng, label: name ? `Near ${name}` : coordinates };
+    return { lat, lng, label: name ? `${name} area` : coordinates };
   };
 
 export default slice.reducer;

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { formatPence } from '@zoneahead/core/format/amounts';
+import {
+  adviseOnDeparture,
+  MARGIN_MINUTES,
+} from '@zoneahead/core/trips/departureAdvice';
+import { useMinute } from '../../hooks/useMinute';
+import { usePalette } from '../../hooks/usePalette';
+import { useZones } from '../../hooks/useZones';
+import Glyph from '../common/Glyph';
+import IconTile from '../common/IconTile';
+import Notice from '../common/Notice';
+import Panel from '../common/Panel';
+import Words from '../common/Words';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import { clockOnTrip, describeGain } from './tripWording';
+
+function describeCloseCall(other, trip) {
+  const way = other.departAt > trip.departAt ? 'late' : 'early';
+  const extraBans = other.prohibited.length - trip.prohibited.length;
+  const effect = extraBans
+    ? `you would ${extraBans > 0 ? 'meet' : 'miss'} a ban`
+    : `the estimate would be ${formatPence(other.totalPence)}`;
+  return `Our times leave out traffic. Up to ${MARGIN_MINUTES} minutes ${way}, and ${effect}.`;
+}
+
+export default function DepartureAdvice({ trip, vehicle, isBusy, onChoose }) {
+  const { zones } = useZones();
+  const { onSoft, ink } = usePalette().good;
+  const now = useMinute();
+  const { closeCall, cheaper } = useMemo(
+    () => adviseOnDeparture(trip, { zones, vehicle, now }),
+    [trip, zones, vehicle, now],
+  );
+  return (
+    <>
+      {cheaper && (
+        <Panel
+          tone="good"
+          disabled={isBusy}
+          onPress={() => onChoose(cheaper.departAt)}
+        >
+          <Row>
+            <IconTile icon="clock-check-outline" tone="good" />
+            <Column fill gap={null}>
+              <Words kind="title" color={onSoft}>
+                Leave at {clockOnTrip(cheaper.departAt, trip)} and{' '}
+                {describeGain(cheaper, trip)}
+              </Words>
+              <Words kind="detail" color={onSoft}>
+                Same route, with {MARGIN_MINUTES} minutes to spare
+              </Words>
+            </Column>
+            <Glyph name="chevron-right" color={ink} />
+          </Row>
+        </Panel>
+      )}
+      {closeCall && (
+        <Notice
+          tone="caution"
+          icon="clock-alert-outline"
+          title="Timing could change the price"
+          message={describeCloseCall(closeCall, trip)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { radius, shadow, space } from '../../config/tokens';
+import { themedSheet } from '../../hooks/usePalette';
+import RoundButton from '../common/RoundButton';
+import Cover from '../layout/Cover';
+import RouteCanvas from './RouteCanvas';
+
+/** A still picture of the route, which opens into a map that can be moved. */
+export default function TripMap(routes) {
+  const styles = useSheet();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.frame}>
+      <RouteCanvas isStill style={StyleSheet.absoluteFill} {...routes} />
+      <RoundButton
+        icon="arrow-expand"
+        label="Open the route map"
+        style={styles.expand}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Portal>
+          <Cover title="Route" onBack={() => setIsOpen(false)}>
+            <RouteCanvas style={styles.whole} {...routes} />
+          </Cover>
+        </Portal>
+      )}
+    </View>
+  );
+}
+
+const useSheet = themedSheet(palette => ({
+  frame: {
+    height: 232,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    backgroundColor: palette.card,
+  },
+  expand: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    backgroundColor: palette.page,
+    ...shadow.raised,
+  },
+  whole: { flex: 1 },
+}));

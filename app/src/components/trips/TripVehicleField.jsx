@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { formatRegistration } from '@zoneahead/core/format/registration';
+import { vehicleName } from '@zoneahead/core/vehicles/kinds';
+import PickerField from '../common/PickerField';
+import { CATEGORY_ICONS } from '../garage/vehicleLooks';
+import VehiclePicker from '../garage/VehiclePicker';
+
+const describe = vehicle =>
+  [
+    ...new Set([
+      vehicleName(vehicle),
+      formatRegistration(vehicle.registration),
+    ]),
+  ].join(' · ');
+
+export default function TripVehicleField({ vehicle, onChange }) {
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <PickerField
+        label="Vehicle"
+        icon={CATEGORY_ICONS[vehicle?.category ?? 'car']}
+        text={vehicle && describe(vehicle)}
+        emptyText="No vehicle yet"
+        hint={
+          !vehicle &&
+          'Until you choose one, prices are for a car that misses the emission standard.'
+        }
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <VehiclePicker
+          value={vehicle?.id}
+          onChange={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

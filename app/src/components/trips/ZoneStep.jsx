@@ -1,0 +1,84 @@
+import { StyleSheet } from 'react-native';
+import { countOf, formatPence } from '@zoneahead/core/format/amounts';
+import { describeHours } from '@zoneahead/core/zones/hoursWording';
+import { ZONE_TYPE_NAMES } from '@zoneahead/core/zones/zoneDefaults';
+import { size, space } from '../../config/tokens';
+import { usePalette } from '../../hooks/usePalette';
+import Pill from '../common/Pill';
+import Tappable from '../common/Tappable';
+import TimelineStep from '../common/TimelineStep';
+import Words from '../common/Words';
+import ZoneRoundel from '../common/ZoneRoundel';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
+import { clockOnTrip } from './tripWording';
+
+function explainTiming({ zone, active, activeAtDeparture, outcome, days }) {
+  return [
+    active &&
+      !activeAtDeparture &&
+      'Not active when you leave, but it is while you are there.',
+    !active &&
+      activeAtDeparture &&
+      'Active when you leave, but not when you get there.',
+    !active && `Hours: ${describeHours(zone)}.`,
+    outcome === 'charge' &&
+      days.length > 1 &&
+      `Your time inside spans ${countOf(days.length, 'charging day')}.`,
+  ].filter(Boolean);
+}
+
+export default function ZoneStep({ hit, trip, onOpen }) {
+  const palette = usePalette();
+  const { zone, outcome, active, applies } = hit;
+  const isCostly = outcome !== 'free';
+  const pillLook = { tone: OUTCOME_LOOKS[outcome].tone, solid: isCostly };
+  const arrival =
+    hit.enterAt === trip.departAt
+      ? 'From the start'
+      : `About ${clockOnTrip(hit.enterAt, trip)}`;
+  const liability = hit.isUnconfirmed ? 'May apply' : 'Applies';
+  return (
+    <TimelineStep
+      role="listitem"
+      aria-label={zone.name}
+      marker={<ZoneRoundel type={zone.type} />}
+    >
+      <Tappable onPress={onOpen} style={styles.head}>
+        <Column fill gap={null}>
+          <Words kind="rowTitle">{zone.name}</Words>
+          <Words muted kind="detail">
+            {ZONE_TYPE_NAMES[zone.type]} · {arrival}
+          </Words>
+        </Column>
+        <Words
+          kind="title"
+          muted={!isCostly}
+          color={outcome === 'ban' ? palette.danger.ink : undefined}
+        >
+          {outcome === 'ban' ? 'Banned' : formatPence(hit.chargePence)}
+        </Words>
+      </Tappable>
+      <Row wrap gap="xs">
+        <Pill
+          {...pillLook}
+          icon="clock-outline"
+          label={active ? 'Active' : 'Not active'}
+        />
+        <Pill
+          {...pillLook}
+          icon={applies ? 'car' : 'check'}
+          label={applies ? liability : 'Does not apply'}
+        />
+      </Row>
+      <Words muted kind="detail">
+        {[hit.reason, ...explainTiming(hit)].join(' ')}
+      </Words>
+    </TimelineStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', gap: space.sm, minHeight: size.touch },
+});
