@@ -36,7 +36,7 @@ export function useAccountsServer(options) {
   }
 
   afterEach(() => {
-    server.standIns.mail.setMode('up');
+    server.standIns.mail.moods.set('normal');
   });
   return { server, post, lettersTo, lastLetter, askFor, signUpAndConfirm };
 }

@@ -117,11 +117,14 @@ describe('asking for mail', () => {
     await request(newAddress()).expect(204);
   });
 
-  test.each(['down', 'slow'])('says so when mail is %s', async mode => {
-    server.standIns.mail.setMode(mode);
-    const { body } = await request(newAddress()).expect(503);
-    expect(body.code).toBe('mail-down');
-  });
+  test.each(['down', 'slow', 'wrong'])(
+    'says so when mail is %s',
+    async mood => {
+      server.standIns.mail.moods.set(mood);
+      const { body } = await request(newAddress()).expect(503);
+      expect(body.code).toBe('mail-down');
+    },
+  );
 
   test('names an address that the mail server refuses', async () => {
     const { body } = await request('nobody@example.invalid').expect(422);

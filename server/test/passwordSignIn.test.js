@@ -41,7 +41,7 @@ test('of two sign-ups racing for one address, one wins', async () => {
 });
 
 test('sign-up works while mail is down', async () => {
-  server.standIns.mail.setMode('down');
+  server.standIns.mail.moods.set('down');
   const { api } = await server.signUp();
   await api.get('/me').expect(200);
 });

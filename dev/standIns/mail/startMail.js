@@ -4,18 +4,27 @@ import express from 'express';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { LOOPBACK } from '../../backend/loopback.js';
+import { createMoods } from '../moods.js';
 
 const MOST_KEPT = 200;
-
-/** down turns callers away; slow never greets them, so they time out. */
-const MODES = ['up', 'down', 'slow'];
 
 const smtpError = (responseCode, message) =>
   Object.assign(new Error(message), { responseCode });
 
-/** An SMTP server that keeps what it is sent. It refuses any `.invalid` address. */
+/** The moods in SMTP's terms. A slow server never greets, so callers time out. */
+const GREETINGS = {
+  normal: greet => greet(),
+  down: greet => greet(smtpError(421, 'Service not available')),
+  slow: () => {},
+  wrong: greet => greet(smtpError(554, 'No SMTP service here')),
+};
+
+/**
+ * An SMTP server that keeps what it is sent, and refuses any `.invalid` address.
+ * Besides the mood, its control is GET /?to=, which lists the inbox.
+ */
 export async function startMail({ clock }) {
-  let mode = 'up';
+  const moods = createMoods();
   let inbox = [];
   let lastId = 0;
 
@@ -40,10 +49,7 @@ export async function startMail({ clock }) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect(session, greet) {
-      if (mode === 'up') greet();
-      if (mode === 'down') greet(smtpError(421, 'Service not available'));
-    },
+    onConnect: (session, greet) => GREETINGS[moods.current()](greet),
     onRcptTo: ({ address }, session, answer) =>
       answer(
         address.endsWith('.invalid') ? smtpError(550, 'No such mailbox') : null,
@@ -57,28 +63,19 @@ export async function startMail({ clock }) {
 
   /** Newest first. */
   const messages = to => inbox.filter(message => !to || message.to === to);
-  const setMode = next => (mode = next);
 
   const routes = express
     .Router()
+    .use(moods.routes)
     .get('/', (request, response) =>
-      response.json({
-        mode,
-        modes: MODES,
-        messages: messages(request.query.to),
-      }),
-    )
-    .put('/mode', (request, response) => {
-      if (!MODES.includes(request.body?.mode)) return response.sendStatus(400);
-      setMode(request.body.mode);
-      response.sendStatus(204);
-    });
+      response.json({ messages: messages(request.query.to) }),
+    );
 
   return {
     env: { SMTP_URL: `smtp://${LOOPBACK}:${smtp.server.address().port}` },
     routes,
     messages,
-    setMode,
+    moods,
     stop: () => new Promise(resolve => smtp.close(resolve)),
   };
 }
