@@ -26,6 +26,32 @@ export const nodeProject = {
   ),
 };
 
+const appProject = {
+  displayName: 'app',
+  rootDir: 'app',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  testMatch: ['**/*.test.{js,jsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {
+    '\\.(js|jsx|mjs|ts|tsx)$': [
+      'babel-jest',
+      { configFile: './app/babel.config.js' },
+    ],
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: compileOnly([
+    ...esmPackages,
+    '@?react-native',
+    '@react-navigation',
+    '@gorhom',
+    '@shopify',
+    '@reduxjs',
+    'react-redux',
+    'immer',
+  ]),
+};
+
 export default {
   testTimeout: 60_000,
   projects: [
@@ -35,30 +61,13 @@ export default {
       roots: [`<rootDir>/${folder}`],
       testMatch: ['**/*.test.js', '!**/*.real.test.js'],
     })),
+    appProject,
+    // The app's tests resolve files as iOS does; the adapters' run as Android too.
     {
-      displayName: 'app',
-      rootDir: 'app',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver.js',
-      testMatch: ['**/*.test.{js,jsx}'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transform: {
-        '\\.(js|jsx|mjs|ts|tsx)$': [
-          'babel-jest',
-          { configFile: './app/babel.config.js' },
-        ],
-        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
-      },
-      transformIgnorePatterns: compileOnly([
-        ...esmPackages,
-        '@?react-native',
-        '@react-navigation',
-        '@gorhom',
-        '@shopify',
-        '@reduxjs',
-        'react-redux',
-        'immer',
-      ]),
+      ...appProject,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['**/test/device/*.test.{js,jsx}'],
     },
   ],
 };

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -20,6 +20,13 @@ export default function WebPage({ url, title, onLoad, onError }) {
     if (isRefused) onError();
   }, [isRefused, onError]);
 
+  // The system reports its own error page as loaded too.
+  const failedUrl = useRef(null);
+  function fail() {
+    failedUrl.current = url;
+    onError();
+  }
+
   return isRefused ? null : (
     <WebView
       incognito
@@ -27,14 +34,14 @@ export default function WebPage({ url, title, onLoad, onError }) {
       source={{ uri: url }}
       originWhitelist={JUDGE_EVERY_ADDRESS}
       onShouldStartLoadWithRequest={mayLoad}
-      onLoad={() => onLoad()}
-      onError={() => onError()}
+      onLoad={() => failedUrl.current !== url && onLoad()}
+      onError={fail}
       onHttpError={({ nativeEvent }) => {
         // A later page's 4xx may be the partner's own "check this field".
-        if (nativeEvent.url === url || nativeEvent.statusCode >= 500) onError();
+        if (nativeEvent.url === url || nativeEvent.statusCode >= 500) fail();
       }}
-      onRenderProcessGone={() => onError()}
-      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={fail}
+      onContentProcessDidTerminate={fail}
     />
   );
 }
