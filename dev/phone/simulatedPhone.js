@@ -11,6 +11,9 @@ const FRESH = {
   // What the driver will answer when the system asks.
   answers: { location: 'granted', notifications: 'granted' },
   position: null,
+  // Whether the simulated car sends fixes. Tests send their own.
+  hasGps: false,
+  journey: null,
   watches: [],
   ongoing: null,
   scheduled: [],

@@ -1,4 +1,4 @@
-import CheapRuler from 'cheap-ruler';
+import { pointOffset } from '@zoneahead/core/geometry/distance';
 import { createZoneIndex } from '@zoneahead/core/geometry/zoneIndex';
 import { sampleZones } from '../samples/zoneTable.js';
 
@@ -12,15 +12,7 @@ const SOUTH = 180;
 export function roadInto(zoneId) {
   const zone = sampleZones().find(({ id }) => id === zoneId);
   const index = createZoneIndex([zone]);
-  const ruler = new CheapRuler(zone.centre.lat, 'meters');
-  function northOfCentre(metres) {
-    const [lng, lat] = ruler.offset(
-      [zone.centre.lng, zone.centre.lat],
-      0,
-      metres,
-    );
-    return { lat, lng };
-  }
+  const northOfCentre = metres => pointOffset(zone.centre, 0, metres);
   let edgeM = 0;
   while (index.zonesAt(northOfCentre(edgeM)).length) edgeM += 1;
   const at = metres => northOfCentre(edgeM + metres);

@@ -1,9 +1,9 @@
 import { createRoot } from 'react-dom/client';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { startRuntime } from '../../app/src/startRuntime';
 import ZoneAhead from '../../app/src/ZoneAhead';
 import { prepareBrowser } from './browserSupport';
 import { createBrowserPhone } from './device/browserPhone';
+import Studio from './studio/Studio';
 
 const [phone] = await Promise.all([createBrowserPhone(), prepareBrowser()]);
 const runtime = startRuntime({
@@ -16,7 +16,7 @@ const runtime = startRuntime({
 window.phone = phone;
 
 createRoot(document.getElementById('root')).render(
-  <SafeAreaProvider>
+  <Studio phone={phone} store={runtime.store}>
     <ZoneAhead runtime={runtime} />
-  </SafeAreaProvider>,
+  </Studio>,
 );

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import { createSimulatedCar } from '../../phone/simulatedCar.js';
 import { createSimulatedPhone } from '../../phone/simulatedPhone.js';
 import { createShiftableClock } from '../../shiftableClock.js';
 import BrowserMap from '../map/BrowserMap';
@@ -9,6 +10,11 @@ import BrowserWebPage from './BrowserWebPage';
 // A reload stands for the app being killed, which the phone's own state outlives.
 const KEPT_KEY = 'simulated-phone';
 
+const IN_CAMDEN_TOWN = {
+  position: { lat: 51.539, lng: -0.1426 },
+  hasGps: true,
+};
+
 /** The simulated phone, on the browser's storage and the backend's clock. */
 export async function createBrowserPhone() {
   const { data } = await axios.get('/control/clock');
@@ -17,12 +23,12 @@ export async function createBrowserPhone() {
     clock,
     storage: createAsyncStorage('zoneahead'),
     transport: axios.getAdapter('xhr'),
-    initial: JSON.parse(localStorage.getItem(KEPT_KEY)),
+    initial: JSON.parse(localStorage.getItem(KEPT_KEY)) ?? IN_CAMDEN_TOWN,
   });
-  phone.subscribe(({ permissions, answers, position, isOnline }) =>
+  phone.subscribe(({ permissions, answers, position, isOnline, hasGps }) =>
     localStorage.setItem(
       KEPT_KEY,
-      JSON.stringify({ permissions, answers, position, isOnline }),
+      JSON.stringify({ permissions, answers, position, isOnline, hasGps }),
     ),
   );
   setInterval(phone.tick, 1000);
@@ -36,6 +42,7 @@ export async function createBrowserPhone() {
   });
   return {
     ...phone,
+    car: createSimulatedCar(phone),
     /** Sets the phone's clock and the backend's together. */
     async setClock(now) {
       await axios.put('/control/clock', { now });
