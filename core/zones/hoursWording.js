@@ -50,8 +50,8 @@ function runsOfLikeDays(schedule) {
   return runs;
 }
 
-/** "Mon–Fri 07:00–18:00, Sat–Sun and bank holidays 12:00–18:00" */
-export function describeHours({ schedule, bankHolidayHours }) {
+/** ["Mon–Fri 07:00–18:00", "Sat–Sun and bank holidays 12:00–18:00"] */
+export function hoursLines({ schedule, bankHolidayHours }) {
   const runs = runsOfLikeDays(schedule);
   const parts = runs
     .filter(({ hours }) => hours)
@@ -67,8 +67,10 @@ export function describeHours({ schedule, bankHolidayHours }) {
   } else if (holidayHours && runs.length > 1) {
     final.days += ' and bank holidays';
   }
-  return parts.map(({ days, hours }) => `${days} ${hours}`).join(', ');
+  return parts.map(({ days, hours }) => `${days} ${hours}`);
 }
+
+export const describeHours = zone => hoursLines(zone).join(', ');
 
 /** A sentence on the days off still to come, or null when there are none. */
 export function describeFreeDays(zone, now) {

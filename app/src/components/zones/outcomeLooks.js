@@ -1,5 +1,5 @@
 export const OUTCOME_LOOKS = {
   ban: { tone: 'danger', icon: 'minus-circle' },
-  charge: { tone: 'caution', icon: 'currency-gbp' },
+  charge: { tone: 'caution', icon: 'alert' },
   free: { tone: 'info', icon: 'check-circle' },
 };
