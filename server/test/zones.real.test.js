@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
+import { flatten, union } from '@turf/turf';
 import CheapRuler from 'cheap-ruler';
 import { parse as parseCsv } from 'csv-parse/sync';
 import IndexedFacetDistance from 'jsts/org/locationtech/jts/operation/distance/IndexedFacetDistance.js';
@@ -7,19 +8,20 @@ import { createZoneIndex } from '@zoneahead/core/geometry/zoneIndex';
 import { unpackZones } from '@zoneahead/core/zones/tableFormat';
 import { zonesFromFolder } from '../../dev/commands/folderZones.js';
 import { run } from '../src/zones/import/command.js';
-import {
-  mapPositions,
-  polygonsIn,
-  toJsts,
-} from '../src/zones/outlineChecks.js';
+import { toJsts } from '../src/zones/cleanOutline.js';
+import { mapPositions, polygonsIn } from '../src/zones/outlineChecks.js';
 import { useTestServer } from './testServer.js';
 
 const server = useTestServer();
 const dataPath = (...names) => join(process.env.REAL_DATA_DIR, ...names);
 const idsIn = folder =>
   readdirSync(dataPath(folder)).map(name => parse(name).name);
-const official = id =>
-  JSON.parse(readFileSync(dataPath('zones', `${id}.geojson`)));
+
+/** The Congestion Charge's two parts overlap, and their seam is no edge. */
+function official(id) {
+  const feature = JSON.parse(readFileSync(dataPath('zones', `${id}.geojson`)));
+  return id === 'london-ccz' ? union(flatten(feature)) : feature;
+}
 
 /** The farthest that a corner of either outline lies from the other's edge. */
 function widestGapM({ id, centre, polygon }) {

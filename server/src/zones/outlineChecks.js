@@ -1,7 +1,4 @@
 import { bbox } from '@turf/bbox';
-import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
-import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
-import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
 import { formatCount } from '@zoneahead/core/format/amounts';
 import { isInUkBounds } from '@zoneahead/core/geometry/uk';
 
@@ -9,9 +6,6 @@ const MOST_POINTS = 100_000;
 
 /** A fault in a boundary, worded for whoever supplied it. */
 export class OutlineFault extends Error {}
-
-export const toJsts = geometry =>
-  new GeoJSONReader(new GeometryFactory()).read(geometry);
 
 const isListOf = (isItem, least) => list =>
   Array.isArray(list) && list.length >= least && list.every(isItem);
@@ -58,20 +52,6 @@ export function requireInUk(parts) {
       ? 'Its points are latitude first; GeoJSON puts longitude first'
       : `The point [${stray.join(', ')}] is outside the UK`,
   );
-}
-
-/** An uploaded boundary as a valid MultiPolygon, or an OutlineFault. */
-export function checkOutline(geoJson) {
-  const outline = { type: 'MultiPolygon', coordinates: polygonsIn(geoJson) };
-  requireInUk(outline.coordinates);
-  const flaw = new IsValidOp(toJsts(outline)).getValidationError();
-  if (flaw) {
-    const { x, y } = flaw.getCoordinate();
-    throw new OutlineFault(
-      `${flaw.getMessage()} at [${x.toFixed(6)}, ${y.toFixed(6)}]`,
-    );
-  }
-  return outline;
 }
 
 export function boundsHold(outline, { lat, lng }) {

@@ -3,12 +3,13 @@ import { ValidationError } from 'yup';
 import { uploadedZoneRules, zoneRules } from '@zoneahead/core/schemas/zone';
 import { withZoneDefaults } from '@zoneahead/core/zones/zoneDefaults';
 import { Refusal } from '../http/refusal.js';
+import { cleanOutline } from './cleanOutline.js';
 import { applyEdit, applyImport, isSameZone } from './corrections.js';
 import {
   boundsHold,
-  checkOutline,
   middleOf,
   OutlineFault,
+  polygonsIn,
 } from './outlineChecks.js';
 
 const MOST_FAULTS_NAMED = 20;
@@ -31,7 +32,7 @@ function invalid(faults) {
 function placeZone({ polygon: given, centre }, stored) {
   const isKnownGood =
     given === null || isDeepStrictEqual(given, stored?.polygon);
-  const polygon = isKnownGood ? given : checkOutline(given);
+  const polygon = isKnownGood ? given : cleanOutline(polygonsIn(given));
   if (!polygon && !centre) {
     throw faultIn('polygon', 'Give a polygon, or a centre until you have one');
   }

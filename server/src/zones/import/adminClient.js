@@ -5,7 +5,8 @@ import { MINUTE_MS } from '@zoneahead/core/time/units';
 export function createAdminClient({ publicUrl, adminToken }) {
   const client = axios.create({
     baseURL: publicUrl,
-    headers: { Authorization: `Bearer ${adminToken}` },
+    // The server may drop a kept connection while boundaries are being read.
+    headers: { Authorization: `Bearer ${adminToken}`, Connection: 'close' },
     timeout: 2 * MINUTE_MS,
     maxRedirects: 0,
   });
