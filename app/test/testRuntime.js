@@ -12,6 +12,21 @@ export const settle = () =>
 export const tokenFor = (sub, expiresAt = Date.UTC(2100, 0)) =>
   `x.${Buffer.from(JSON.stringify({ sub, exp: expiresAt / 1000 })).toString('base64url')}.x`;
 
+export const signInReply = (id, profile) => ({
+  user: {
+    id,
+    name: 'Test Driver',
+    email: `${id}@example.com`,
+    alertDistanceM: 500,
+    voiceAlerts: true,
+    motLeadDays: [30, 7, 1],
+    insuranceLeadDays: [30, 7, 1],
+    ...profile,
+  },
+  accessToken: tokenFor(id),
+  refreshToken: `refresh-${id}`,
+});
+
 export function createTestClock(time = TUESDAY_10AM) {
   return {
     now: () => time,
@@ -76,23 +91,7 @@ export async function launchApp({
     phone,
     disk,
     async signIn(id = 'driver-1', profile) {
-      const user = {
-        id,
-        name: 'Test Driver',
-        email: `${id}@example.com`,
-        alertDistanceM: 500,
-        voiceAlerts: true,
-        motLeadDays: [30, 7, 1],
-        insuranceLeadDays: [30, 7, 1],
-        ...profile,
-      };
-      await runtime.store.dispatch(
-        enterAccount({
-          user,
-          accessToken: tokenFor(id),
-          refreshToken: `refresh-${id}`,
-        }),
-      );
+      await runtime.store.dispatch(enterAccount(signInReply(id, profile)));
       await settle();
     },
     kill() {
