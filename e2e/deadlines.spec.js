@@ -1,4 +1,3 @@
-import { dayPalette } from '../app/src/config/palettes.js';
 import { CLEAN_PETROL } from '../dev/samples/vehicles.js';
 import { TEST_LOGIN } from '../dev/testLogin.js';
 import { expect, test } from './support/fixtures.js';
@@ -11,12 +10,14 @@ const SEVEN_DAYS_BEFORE = '2027-01-15T09:00:00.000Z';
 
 const cards = page => page.getByRole('button', { name: /MOT.*Insurance/ });
 
-function expectTone(card, tone) {
-  const rgb = dayPalette[tone].soft
-    .match(/\w\w/g)
-    .map(hex => parseInt(hex, 16));
-  return expect(card).toHaveCSS('background-color', `rgb(${rgb.join(', ')})`);
-}
+const CARD_COLOURS = {
+  red: 'rgb(255, 218, 214)',
+  amber: 'rgb(255, 239, 213)',
+  green: 'rgb(232, 245, 216)',
+};
+
+const expectColour = (card, colour) =>
+  expect(card).toHaveCSS('background-color', CARD_COLOURS[colour]);
 
 const titlesOf = (phone, list) => async () =>
   (await phone.state())[list].map(notice => notice.title);
@@ -28,13 +29,13 @@ test('Acceptance 4: insurance due in 10 days is amber, with a reminder 7 days be
 }) => {
   const { id } = await addKnownVehicle(driver, 'AB12CDE');
   await signIn(page, driver);
-  await expectTone(cards(page), 'good');
+  await expectColour(cards(page), 'green');
   await cards(page).click();
   await pickDate(page, 'Insurance expiry', '2027-01-22');
   await expect(shown(page, 'Next: Fri 15 Jan at 09:00')).toBeVisible();
   await backToHome(page);
   await expect(cards(page)).toContainText('Insurance10 days left');
-  await expectTone(cards(page), 'caution');
+  await expectColour(cards(page), 'amber');
 
   expect((await phone.state()).scheduled).toContainEqual(
     expect.objectContaining({
@@ -70,7 +71,7 @@ test('tapping a reminder opens its vehicle', async ({
   await expect
     .poll(titlesOf(phone, 'shown'))
     .toEqual(['Insurance ends in 7 days']);
-  await expectTone(cardFor(page, 'LP19 PET'), 'danger');
+  await expectColour(cardFor(page, 'LP19 PET'), 'red');
 
   await phone.openLink((await phone.state()).shown[0].link);
   await expect(
@@ -107,8 +108,8 @@ test('the sample garage is red, amber and green, most urgent first', async ({
   page,
 }) => {
   await signIn(page, TEST_LOGIN);
-  for (const [position, tone] of ['danger', 'caution', 'good'].entries()) {
-    await expectTone(cards(page).nth(position), tone);
+  for (const [position, tone] of ['red', 'amber', 'green'].entries()) {
+    await expectColour(cards(page).nth(position), tone);
   }
   await inspectScreen(page, 'home');
 

@@ -4,12 +4,8 @@ import Notice from './Notice';
 
 /** Shows only while notifications are off. `message` says what is missed. */
 export default function NotificationsOff({ message }) {
-  const { notifications, ask, openSettings } = useDeviceAccess();
+  const { notifications, obtain } = useDeviceAccess();
   if (!notifications || notifications === 'granted') return null;
-  const cure =
-    notifications === 'blocked'
-      ? { label: 'Open Settings', onPress: openSettings }
-      : { label: 'Allow notifications', onPress: () => ask('notifications') };
   return (
     <Notice
       tone="caution"
@@ -17,7 +13,13 @@ export default function NotificationsOff({ message }) {
       title="Notifications are off"
       message={message}
     >
-      <ActionButton scale="small" {...cure} />
+      <ActionButton
+        scale="small"
+        label={
+          notifications === 'blocked' ? 'Open Settings' : 'Allow notifications'
+        }
+        onPress={() => obtain('notifications')}
+      />
     </Notice>
   );
 }
