@@ -20,6 +20,14 @@ const OTHER_SERVICES = {
   skadi: { max_shape: 750_000, min_resample: 10 },
 };
 
+// The engine crashes on a costing that has no limits of its own.
+const ROUTE_LIMITS = {
+  max_distance: 5_000_000,
+  max_locations: 20,
+  max_matrix_distance: 400_000,
+  max_matrix_location_pairs: 2500,
+};
+
 /** Valhalla's defaults, but with room to exclude a zone as large as the ULEZ. */
 export const engineConfig = tileFolder => ({
   logging: { type: '' },
@@ -42,12 +50,8 @@ export const engineConfig = tileFolder => ({
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
     ...OTHER_SERVICES,
-    auto: {
-      max_distance: 5_000_000,
-      max_locations: 20,
-      max_matrix_distance: 400_000,
-      max_matrix_location_pairs: 2500,
-    },
+    auto: ROUTE_LIMITS,
+    truck: ROUTE_LIMITS,
     max_alternates: 2,
     max_radius: 200,
     max_reachability: 100,
