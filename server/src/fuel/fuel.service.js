@@ -4,7 +4,7 @@ import { withOpenings } from '../nearby/openingHours.js';
 import { Database } from '../platform/database.js';
 import { Jobs } from '../platform/jobs.js';
 import { CLIENTS, CLOCK, LOG, SETTINGS } from '../platform/tokens.js';
-import { findStations } from './fuel.sql.js';
+import { countStations, findStations } from './fuel.sql.js';
 import { loadForecourts } from './loadForecourts.js';
 
 export const REFRESH_JOB = 'refresh-fuel-prices';
@@ -33,6 +33,8 @@ export class FuelService {
     const stored = await loadForecourts(this.fuelFinder.forecourts(), {
       database: this.database,
       tally,
+      // The feed ends in a 404, so a stray 404 would pass for a short list.
+      fewest: (await countStations(this.database)) / 2,
     });
     this.log.info({ stored, ...tally }, 'fuel prices refreshed');
   }

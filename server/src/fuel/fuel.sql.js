@@ -26,6 +26,9 @@ const STATION = [
 export const findStations = (db, search) =>
   findNearest(db, 'fuel_stations', STATION, search);
 
+export const countStations = async db =>
+  (await db.row('SELECT count(*)::int FROM fuel_stations')).count;
+
 function toRow({ offers, ...row }) {
   for (const { grade, price, pricedAt } of offers) {
     row[grade.toLowerCase()] = price;

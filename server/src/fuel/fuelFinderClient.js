@@ -3,6 +3,7 @@ import axios from 'axios';
 import { SECOND_MS } from '@zoneahead/core/time/units';
 import { createTokenCache } from '../platform/tokenCache.js';
 import { WEEKDAYS } from './cleaning/hours.js';
+import { feedFault } from './feedFault.js';
 
 const TIMEOUT_MS = 25 * SECOND_MS;
 const MOST_REPLY_BYTES = 20_000_000;
@@ -11,10 +12,6 @@ const MOST_WAITS = 3;
 const LONGEST_WAIT_S = 60;
 
 const GRADE_BY_CODE = { E10: 'E10', E5: 'E5', B7_STANDARD: 'B7' };
-
-// The log keeps an error's code and not its message.
-const feedFault = (code, message) =>
-  Object.assign(new Error(message), { code });
 
 const toOffers = prices =>
   (prices ?? [])

@@ -1,5 +1,6 @@
 import { Tally } from '../imports/tally.js';
 import { cleanStations } from './cleaning/cleanStations.js';
+import { feedFault } from './feedFault.js';
 import { replaceStations } from './fuel.sql.js';
 
 /**
@@ -10,8 +11,11 @@ import { replaceStations } from './fuel.sql.js';
  */
 export async function loadForecourts(
   forecourts,
-  { database, tally = new Tally(), onProgress },
+  { database, tally = new Tally(), onProgress, fewest = 0 },
 ) {
   const stations = await cleanStations(forecourts, tally);
+  if (stations.length < fewest) {
+    throw feedFault('TOO_FEW', 'Most of the stations are missing.');
+  }
   return replaceStations(database, stations, { tally, onProgress });
 }

@@ -44,8 +44,8 @@ export async function* csvRows(stream) {
 const columnKey = heading => heading.trim().toLowerCase().replace(/\s+/g, '_');
 
 /**
- * Gives `{ record, line }` for each row under the header, which is the first
- * row to name all the `required` columns. Keys are in lower snake case.
+ * Gives `{ record, line, isShort }` for each row under the header, which is the
+ * first row to name all the `required` columns. Keys are in lower snake case.
  */
 export async function* csvRecords(stream, required) {
   let header = null;
@@ -54,7 +54,8 @@ export async function* csvRecords(stream, required) {
   for await (const { cells, line } of csvRows(stream)) {
     if (header) {
       const entries = header.map((key, column) => [key, cells[column] ?? '']);
-      yield { record: Object.fromEntries(entries), line };
+      const isShort = cells.length < header.length;
+      yield { record: Object.fromEntries(entries), line, isShort };
       continue;
     }
     const keys = cells.map(columnKey);

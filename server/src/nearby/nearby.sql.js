@@ -1,4 +1,4 @@
-const MOST_PLACES = 200;
+export const MOST_PLACES = 200;
 
 /**
  * `{ places, hasMore }`: the rows of `table` within `radiusM`, nearest first.

@@ -1,9 +1,11 @@
 import { fix } from 'postcode';
 import { formatCount } from '@zoneahead/core/format/amounts';
+import { feedFault } from '../feedFault.js';
 import { toOsmHours } from './hours.js';
 import { tidyAddress, tidyBrand } from './names.js';
-import { believableAmong, readOffers } from './offers.js';
+import { hasPrice, readOffers } from './offers.js';
 import { positionJudge } from './positions.js';
+import { priceJudge } from './prices.js';
 import { readNumber } from './values.js';
 
 // The UK has about 8,300.
@@ -24,26 +26,27 @@ function readStation(forecourt, tally) {
     lat: readNumber(forecourt.lat),
     lng: readNumber(forecourt.lng),
     openingHours: toOsmHours(forecourt.days),
+    listsPrices: forecourt.offers.some(hasPrice),
     offers: readOffers(forecourt.offers, tally),
   };
 }
 
 function* checkedAgainstEachOther(stations, tally) {
-  const isBelievable = believableAmong(stations.flatMap(each => each.offers));
+  const judgePrices = priceJudge(stations, tally);
   const judgePosition = positionJudge(stations);
   for (const station of stations) {
-    const offers = station.offers.filter(isBelievable);
-    tally.drop(
-      'price far from the rest',
-      station.offers.length - offers.length,
-    );
+    const offers = judgePrices(station.offers);
     if (!offers.length) {
       tally.drop('station with no price');
       continue;
     }
     const position = judgePosition(station);
     if (!position) {
-      tally.drop('station outside the UK or far from its postcode');
+      tally.drop(
+        Number.isNaN(station.lat + station.lng)
+          ? 'station whose latitude or longitude is not a number'
+          : 'station outside the UK or far from its postcode',
+      );
       continue;
     }
     if (position.mending) tally.mend(position.mending);
@@ -84,5 +87,13 @@ export async function cleanStations(forecourts, tally) {
       throw new Error(`There are over ${formatCount(MOST_STATIONS)} stations.`);
     }
   }
-  return withoutOldEntries(checkedAgainstEachOther(stations, tally), tally);
+  const sound = [...checkedAgainstEachOther(stations, tally)];
+  // Forecourts get one in a hundred wrong. Half means that the source is damaged.
+  if (sound.length < stations.filter(each => each.listsPrices).length / 2) {
+    throw feedFault(
+      'MOSTLY_UNREADABLE',
+      ['Most of the stations could not be read.', ...tally.lines()].join('\n'),
+    );
+  }
+  return withoutOldEntries(sound, tally);
 }

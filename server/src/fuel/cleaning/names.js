@@ -19,6 +19,8 @@ const NO_NAME = /^(none|n\/?a|null|unbranded|no brand|[\W\d]*)$/i;
 const COMPANY_ENDING = /[ ,]+(ltd|limited|plc|llp)\.?$/i;
 const PREMISES =
   /\b(garage|station|services|motors|stores?|shop|ltd|limited|express)$/i;
+const STREET =
+  /\b(road|rd|street|st|lane|way|avenue|drive|by-?pass|terrace|parade|[abm]\d{1,4})$/i;
 const MOST_CHARACTERS = 120;
 
 const squeeze = text =>
@@ -53,7 +55,11 @@ export function tidyAddress({ addressLines, town }) {
     .split(',')
     .map(squeeze)
     .filter(Boolean);
-  const street = parts.find(part => !PREMISES.test(part)) ?? parts[0] ?? '';
+  const street =
+    parts.find(part => STREET.test(part)) ??
+    parts.find(part => !PREMISES.test(part)) ??
+    parts[0] ??
+    '';
   const shown = [street, squeeze(town)].map(titleCase).filter(Boolean);
   return [...new Set(shown)].join(', ');
 }

@@ -77,13 +77,20 @@ export function positionJudge(stations) {
   const toAny = findersBy(placed, () => 'UK', 1);
   const toOwnArea = findersBy(placed, toArea, FEWEST_IN_AN_AREA);
   const toOwnDistrict = findersBy(placed, toOutcode, 1);
+  const toSettledDistrict = findersBy(placed, toOutcode, 3);
 
   function isAstray(reading, station) {
     const districtKm = toOwnDistrict(reading, station, 1);
     if (Math.min(reading.areaKm, districtKm) <= DISTRICT_REACH_KM) return false;
+    // Of two that disagree either may be right, so a district needs three.
+    const settledKm = toSettledDistrict(reading, station, 1);
+    const homeKm = Math.max(
+      reading.areaKm,
+      settledKm < Infinity ? settledKm : 0,
+    );
     // An island is far from its own area too, but no nearer to any other.
     const isAmongStrangers =
-      reading.areaKm > CLEARLY_FURTHER * toAny(reading, station, NEIGHBOURS);
+      homeKm > CLEARLY_FURTHER * toAny(reading, station, NEIGHBOURS);
     const isOutAtSea =
       Number.isFinite(districtKm) &&
       districtKm > WIDEST_DISTRICT_KM &&

@@ -6,7 +6,8 @@ const PRINTED_TIME = /^\w{3} \w{3} \d\d? \d{4} [\d:]{8} GMT[+-]\d{4}/i;
 /** NaN unless it is one number, such as 137.9, "137,9p" or "'0137.9000". */
 export function readNumber(value) {
   const text = String(value)
-    .replace(/^'|[£\s]|p$/gi, '')
+    .normalize('NFKC')
+    .replace(/^'|[£\s]|(p|ppl|p\/l)$/gi, '')
     .replace('\u2212', '-');
   return Number(text.replace(',', text.includes('.') ? '' : '.') || NaN);
 }
@@ -20,3 +21,6 @@ export function readTime(text) {
 
 export const median = values =>
   Float64Array.from(values).sort()[Math.floor(values.length / 2)];
+
+export const isWithin = (value, { least, most }) =>
+  value >= least && value <= most;

@@ -43,7 +43,17 @@ function toForecourt(record) {
 
 /** The forecourts of a Fuel Finder CSV file, in either of its layouts. */
 export async function* csvForecourts(stream) {
-  for await (const { record } of csvRecords(stream, REQUIRED)) {
-    yield toForecourt(record);
+  let cutAtLine = null;
+  let wasWhole = false;
+  for await (const { record, line, isShort } of csvRecords(stream, REQUIRED)) {
+    const forecourt = toForecourt(record);
+    cutAtLine = isShort && wasWhole && forecourt.siteId ? line : null;
+    wasWhole = !isShort;
+    yield forecourt;
+  }
+  if (cutAtLine) {
+    throw new Error(
+      `The file is cut off in line ${cutAtLine}. Download it again.`,
+    );
   }
 }

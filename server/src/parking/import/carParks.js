@@ -14,6 +14,9 @@ const KIND_PATTERNS = Object.entries({
   'lay-by': /lay.?by/i,
 });
 
+const FEET_AND_INCHES = /^(\d\d?) ?(?:'|ft) ?(?:(\d\d?) ?(?:"|in)?)?$/;
+const CM_PER_INCH = 2.54;
+
 const LARGE_M2 = 2500;
 const SMALL_M2 = 400;
 const MOST_NAME_CHARACTERS = 120;
@@ -57,10 +60,20 @@ function labelFor({ tags, areaM2 }, kind) {
   return `${areaM2 <= SMALL_M2 ? 'small' : 'mid-sized'} ${noun}`;
 }
 
-const isFree = fee => (/^(yes|no)$/i.test(fee) ? /no/i.test(fee) : null);
+/** Null where it is not known, or depends on the time or the stay. */
+function isFree({ fee, 'fee:conditional': exceptions }) {
+  if (/^yes$|£/i.test(fee)) return false;
+  return /^(no|free)$/i.test(fee) && !exceptions ? true : null;
+}
 
 function numberLike(pattern, text = '') {
   return pattern.test(text) ? parseFloat(text) || null : null;
+}
+
+function heightM(text) {
+  const [, feet, inches = 0] = FEET_AND_INCHES.exec(text) ?? [];
+  if (!feet) return numberLike(/^\d(\.\d+)? ?m?$/, text);
+  return Math.floor((feet * 12 + Number(inches)) * CM_PER_INCH) / 100;
 }
 
 function toCarPark(feature, audience) {
@@ -76,7 +89,7 @@ function toCarPark(feature, audience) {
     isCustomersOnly: audience === 'customers',
     isFree: isFree(tags.fee),
     spaces: numberLike(/^\d{1,5}$/, tags.capacity),
-    maxHeightM: numberLike(/^\d(\.\d+)? ?m?$/, tags.maxheight),
+    maxHeightM: heightM(tags.maxheight),
     openingHours: hours?.length <= MOST_HOURS_CHARACTERS ? hours : null,
   };
 }

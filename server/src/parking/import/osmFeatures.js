@@ -19,7 +19,12 @@ const unpackTags = packed =>
 const asTags = entries =>
   Object.fromEntries(
     entries
-      .map(([key, value]) => [key.toLowerCase(), String(value ?? '').trim()])
+      .map(([key, value]) => [
+        key.toLowerCase(),
+        String(value ?? '')
+          .replace(/\s+/g, ' ')
+          .trim(),
+      ])
       .filter(([, value]) => value),
   );
 
@@ -28,11 +33,16 @@ const middleOf = ([west, south, east, north]) => ({
   lng: (west + east) / 2,
 });
 
+// Left as it is, a null longitude would count as Greenwich's.
+const asNumbers = value =>
+  Array.isArray(value) ? value.map(asNumbers) : parseFloat(value);
+
 function measure(geometry) {
   try {
+    const shape = { ...geometry, coordinates: asNumbers(geometry.coordinates) };
     return {
-      ...middleOf(bbox(geometry, { recompute: true })),
-      areaM2: area(geometry),
+      ...middleOf(bbox(shape, { recompute: true })),
+      areaM2: area(shape),
     };
   } catch {
     return {};
@@ -40,8 +50,11 @@ function measure(geometry) {
 }
 
 function fromGeoJson({ id, properties, geometry }) {
-  const { other_tags: packed, ...plain } = properties ?? {};
-  const tags = asTags([...unpackTags(packed), ...Object.entries(plain)]);
+  const { other_tags: packed, tags: nested, ...plain } = properties;
+  const tags = asTags([
+    ...unpackTags(packed),
+    ...Object.entries({ ...plain, ...nested }),
+  ]);
   // An id is unique only within its type.
   const type = geometry?.type === 'Point' ? 'node' : 'relation';
   const osmId = tags.osm_way_id
@@ -88,7 +101,7 @@ export async function* osmFeatures(stream) {
     }
     if (!value) continue;
     isEmpty = false;
-    yield value.type === 'Feature' ? fromGeoJson(value) : fromOverpass(value);
+    yield value.properties ? fromGeoJson(value) : fromOverpass(value);
   }
   if (isEmpty) {
     throw new Error('The file has no GeoJSON features or Overpass elements.');
