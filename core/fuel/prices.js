@@ -36,3 +36,14 @@ export function rankStations(stations, grade, order) {
     .map((offer, rank) => ({ ...offer, isCheapest: rank === 0 }));
   return order === 'distance' ? ranked.sort(byDistance) : ranked;
 }
+
+/** Of one or more ranked stations. */
+export function priceSpread(stations) {
+  const prices = stations.map(station => station.price);
+  const total = prices.reduce((sum, price) => sum + price);
+  return {
+    lowest: Math.min(...prices),
+    average: Math.round(total / prices.length),
+    highest: Math.max(...prices),
+  };
+}

@@ -2,6 +2,7 @@ import { HOUR_MS } from '../time/units.js';
 import {
   formatPumpPrice,
   mayBeOutOfDate,
+  priceSpread,
   rankStations,
   usualGrade,
 } from './prices.js';
@@ -40,6 +41,14 @@ test('by distance, the cheapest keeps its badge', () => {
 test("an old diesel price is not freshened by petrol's time", () => {
   const [{ pricedAt }] = rankStations(STATIONS, 'B7', 'price');
   expect(pricedAt).toBe(Date.parse('2027-01-02T08:00:00Z'));
+});
+
+test('the spread counts only the stations that sell the grade', () => {
+  expect(priceSpread(rankStations(STATIONS, 'B7', 'distance'))).toEqual({
+    lowest: 1429,
+    average: 1452,
+    highest: 1499,
+  });
 });
 
 test('a price may be out of date only after 48 hours', () => {

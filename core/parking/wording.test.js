@@ -47,8 +47,8 @@ describe('the cost of driving to a place', () => {
   test('adds up the zones that charge this vehicle', () => {
     expect(costOfEntering(london, OLD_DIESEL, TUESDAY)).toMatchObject({
       outcome: 'charge',
-      headline: '£30.50 estimate',
-      detail: expect.stringMatching(/Congestion Charge and .*ULEZ$/),
+      headline: '£30.50 zone charge',
+      detail: 'Congestion Charge and ULEZ estimate',
     });
   });
 

@@ -17,13 +17,16 @@ export function costOfEntering(zones, vehicle, time) {
 
   const worst = assessed.filter(each => each.outcome === outcome);
   const isUnconfirmed = worst.some(each => each.isUnconfirmed);
+  const names = listOf(worst.map(({ zone }) => zone.shortName));
+  if (outcome === 'ban') {
+    const headline = isUnconfirmed ? 'You may be banned' : 'Do not enter';
+    return { outcome, headline, detail: `inside ${names}` };
+  }
   const total = formatPence(worst.reduce((sum, each) => sum + each.pence, 0));
-  const headlines = isUnconfirmed
-    ? { ban: 'You may be banned', charge: `Up to ${total} estimate` }
-    : { ban: 'Do not enter', charge: `${total} estimate` };
   return {
     outcome,
-    headline: headlines[outcome],
-    detail: `inside ${listOf(worst.map(({ zone }) => zone.shortName))}`,
+    // On a car park, a bare price would be read as the price of parking.
+    headline: `${isUnconfirmed ? 'Up to ' : ''}${total} zone charge`,
+    detail: `${names} estimate`,
   };
 }

@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { distance } from '@turf/distance';
+import { distance } from '@turf/turf';
 import { MOST_PLACES } from '../src/nearby/nearby.sql.js';
 
 /** Runs an import command on the file at `path`, and gives what it printed. */

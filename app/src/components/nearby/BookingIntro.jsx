@@ -5,16 +5,13 @@ import { earliestRetest } from '@zoneahead/core/vehicles/deadlines';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { space } from '../../config/tokens';
 import { useMinute } from '../../hooks/useMinute';
-import LinkButton from '../common/LinkButton';
 import Notice from '../common/Notice';
 import NumberPlate from '../common/NumberPlate';
 import Words from '../common/Words';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 
-const DVA_GUIDE = 'https://www.nidirect.gov.uk/articles/how-mot-scheme-works';
-
-function timingAdvice(motExpiry, today) {
+function timingAdvice(motExpiry, today, isInNorthernIreland) {
   if (motExpiry < today) {
     return {
       tone: 'danger',
@@ -22,10 +19,15 @@ function timingAdvice(motExpiry, today) {
       message: 'Drive it only to a booked test or repair.',
     };
   }
-  const earliest = earliestRetest(motExpiry);
-  return {
+  const due = {
     icon: 'calendar-check',
     title: `MOT due by ${formatDate(motExpiry)}`,
+  };
+  // The month's grace below is Great Britain's rule.
+  if (isInNorthernIreland) return due;
+  const earliest = earliestRetest(motExpiry);
+  return {
+    ...due,
     message:
       today < earliest
         ? `Test on or after ${formatDate(earliest)} to keep your renewal date.`
@@ -33,7 +35,7 @@ function timingAdvice(motExpiry, today) {
   };
 }
 
-/** The vehicle being booked in, and when and where to have it tested. */
+/** The vehicle being booked in, and when to have it tested. */
 export default function BookingIntro({
   vehicle,
   motExpiry,
@@ -48,15 +50,8 @@ export default function BookingIntro({
           {vehicleName(vehicle)}
         </Words>
       </Row>
-      {isInNorthernIreland ? (
-        <Notice
-          title="In Northern Ireland, book with the DVA"
-          message="MOTs there are done only at Driver & Vehicle Agency test centres, not at garages."
-        >
-          <LinkButton look="main" label="How to book" url={DVA_GUIDE} />
-        </Notice>
-      ) : (
-        motExpiry && <Notice {...timingAdvice(motExpiry, today)} />
+      {motExpiry && (
+        <Notice {...timingAdvice(motExpiry, today, isInNorthernIreland)} />
       )}
     </Column>
   );

@@ -21,8 +21,8 @@ const Gap = () => <View style={styles.gap} />;
 
 /**
  * A page of nearby `places`, as a list or on a map. `subject` describes them as
- * `{ title, noun, icon, idOf, nameOf, Card, Pin }`, and `search` is from
- * useNearbySearch. Zone charges are those of `vehicle`.
+ * `{ title, noun, icon, idOf, nameOf, Card, Pin, Overview }`, and `search` is
+ * from useNearbySearch. Zone charges are those of `vehicle`.
  */
 export default function Finder({
   subject,
@@ -34,7 +34,7 @@ export default function Finder({
   intro,
   controls,
   sorting,
-  isEmptyExplained,
+  emptyAdvice,
   credit,
 }) {
   const [wantsMap, setWantsMap] = useState(false);
@@ -58,12 +58,20 @@ export default function Finder({
   const renderCard = entry => (
     <subject.Card {...entry} now={now} onPress={() => onChoose(entry.place)} />
   );
-  const centreField = (
-    <SearchCentre
-      search={search}
-      isPicking={isPicking}
-      setIsPicking={setIsPicking}
-    />
+  const searchFields = (
+    <>
+      <Row>
+        <SearchCentre
+          search={search}
+          isPicking={isPicking}
+          setIsPicking={setIsPicking}
+        />
+        {vehicle && onChangeVehicle && (
+          <PricedVehicle vehicle={vehicle} onChange={onChangeVehicle} />
+        )}
+      </Row>
+      {controls}
+    </>
   );
   const viewSwitch = hasEntries && (
     <ActionButton
@@ -76,16 +84,17 @@ export default function Finder({
     />
   );
   const summary = hasEntries && (
-    <Row spread>
-      <Words muted kind="strong" role="status" style={styles.count}>
-        {result.hasMore && 'Nearest '}
-        {countOf(entries.length, subject.noun)} within{' '}
-        {formatMetres(search.radiusM)}
-      </Words>
-      {vehicle && onChangeVehicle && (
-        <PricedVehicle vehicle={vehicle} onChange={onChangeVehicle} />
-      )}
-    </Row>
+    <>
+      {subject.Overview && <subject.Overview places={places} />}
+      <Row spread>
+        <Words muted kind="strong" role="status" style={styles.count}>
+          {result.hasMore && 'Nearest '}
+          {countOf(entries.length, subject.noun)} within{' '}
+          {formatMetres(search.radiusM)}
+        </Words>
+        {sorting && <View style={styles.sorting}>{sorting}</View>}
+      </Row>
+    </>
   );
 
   return (
@@ -93,8 +102,7 @@ export default function Finder({
       {wantsMap && hasEntries ? (
         <>
           <Column gap="sm" style={styles.aboveMap}>
-            {centreField}
-            {controls}
+            {searchFields}
           </Column>
           <FinderMap
             {...{ subject, search, entries, vehicle, now, renderCard }}
@@ -114,14 +122,14 @@ export default function Finder({
           ListHeaderComponent={
             <Column gap="sm" style={styles.header}>
               {intro}
-              {centreField}
-              {controls}
-              {sorting}
+              {searchFields}
               {summary}
             </Column>
           }
           ListEmptyComponent={
-            result && isEmptyExplained ? null : (
+            result && emptyAdvice ? (
+              emptyAdvice
+            ) : (
               <SearchState
                 subject={subject}
                 search={search}
@@ -146,5 +154,6 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg },
   header: { paddingTop: space.xs, paddingBottom: space.sm },
   count: { flexShrink: 1, paddingVertical: space.xs },
+  sorting: { width: '54%', maxWidth: 190 },
   gap: { height: space.md },
 });

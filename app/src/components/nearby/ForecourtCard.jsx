@@ -4,6 +4,7 @@ import { formatPumpPrice, mayBeOutOfDate } from '@zoneahead/core/fuel/prices';
 import Pill from '../common/Pill';
 import Words from '../common/Words';
 import Column from '../layout/Column';
+import Row from '../layout/Row';
 import NearbyCard from './NearbyCard';
 
 export default function ForecourtCard({ where, ...card }) {
@@ -27,15 +28,22 @@ export default function ForecourtCard({ where, ...card }) {
         isMotorway && { icon: 'highway', text: 'Motorway services' },
       ]}
     >
-      <Words muted kind="caption">
-        Updated {formatMoment(pricedAt, card.now)}
-        {mayBeOutOfDate(pricedAt, card.now) && ' · may be out of date'}
-      </Words>
+      <Row wrap gap="xs" style={styles.age}>
+        <Words muted kind="caption">
+          Updated {formatMoment(pricedAt, card.now)}
+        </Words>
+        {mayBeOutOfDate(pricedAt, card.now) && (
+          <Words muted kind="label">
+            (may be out of date)
+          </Words>
+        )}
+      </Row>
     </NearbyCard>
   );
 }
 
 const styles = StyleSheet.create({
   price: { alignItems: 'flex-end' },
+  age: { rowGap: 0 },
   badge: { alignSelf: 'flex-end' },
 });

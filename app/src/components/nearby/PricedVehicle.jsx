@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { vehicleName } from '@zoneahead/core/vehicles/kinds';
+import { formatRegistration } from '@zoneahead/core/format/registration';
 import { size } from '../../config/tokens';
 import Glyph from '../common/Glyph';
 import NumberPlate from '../common/NumberPlate';
@@ -13,7 +13,7 @@ export default function PricedVehicle({ vehicle, onChange }) {
   return (
     <>
       <Tappable
-        aria-label={`Zone charges for ${vehicleName(vehicle)}. Change vehicle`}
+        aria-label={`Zone charges for ${formatRegistration(vehicle.registration)}. Change vehicle`}
         style={styles.opener}
         onPress={() => setIsOpen(true)}
       >

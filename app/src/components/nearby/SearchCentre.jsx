@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import PickerField from '../common/PickerField';
 import PlaceSearch from '../places/PlaceSearch';
 
@@ -14,6 +15,7 @@ export default function SearchCentre({ search, isPicking, setIsPicking }) {
         label="Near"
         icon="magnify"
         text={place?.label ?? 'Current location'}
+        style={styles.field}
         onPress={() => setIsPicking(true)}
         onClear={place ? () => moveTo(null) : undefined}
       />
@@ -28,3 +30,5 @@ export default function SearchCentre({ search, isPicking, setIsPicking }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ field: { flex: 1 } });

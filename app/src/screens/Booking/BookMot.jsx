@@ -3,14 +3,12 @@ import {
   bookingDomain,
   fillTemplate,
 } from '@zoneahead/core/bookings/bookingLink';
-import {
-  isNorthernIrish,
-  PARTNER_RADIUS_M,
-} from '@zoneahead/core/bookings/motBooking';
+import { PARTNER_RADIUS_M } from '@zoneahead/core/bookings/motBooking';
 import { roughNationAt } from '@zoneahead/core/geometry/nations';
 import StateMessage from '../../components/common/StateMessage';
 import Page from '../../components/layout/Page';
 import BookingIntro from '../../components/nearby/BookingIntro';
+import DvaAdvice from '../../components/nearby/DvaAdvice';
 import Finder from '../../components/nearby/Finder';
 import MapTag from '../../components/nearby/MapTag';
 import PartnerCard from '../../components/nearby/PartnerCard';
@@ -33,9 +31,8 @@ function PartnerFinder({ vehicle, navigation }) {
   const { details, recordVisit } = useMotBooking(vehicle);
   const search = useNearbySearch('partners', PARTNER_RADIUS_M);
   const [partner, setPartner] = useState(null);
-  const isInNorthernIreland = search.result
-    ? roughNationAt(search.result.centre) === 'Northern Ireland'
-    : isNorthernIrish(details.postcode);
+  const nation = search.result && roughNationAt(search.result.centre);
+  const isInNorthernIreland = nation === 'Northern Ireland';
 
   function openBookingPage() {
     const template = partner.bookingUrlTemplate;
@@ -56,7 +53,7 @@ function PartnerFinder({ vehicle, navigation }) {
         places={search.result?.places}
         vehicle={vehicle}
         onChoose={setPartner}
-        isEmptyExplained={isInNorthernIreland}
+        emptyAdvice={isInNorthernIreland && <DvaAdvice />}
         intro={
           <BookingIntro
             vehicle={vehicle}

@@ -9,6 +9,7 @@ import Choices from '../../components/common/Choices';
 import Finder from '../../components/nearby/Finder';
 import ForecourtCard from '../../components/nearby/ForecourtCard';
 import MapTag from '../../components/nearby/MapTag';
+import PriceSpread from '../../components/nearby/PriceSpread';
 import SourceCredit from '../../components/nearby/SourceCredit';
 import { useDirections } from '../../hooks/useDirections';
 import { useGarage } from '../../hooks/useGarage';
@@ -21,6 +22,7 @@ const STATIONS = {
   idOf: station => station.siteId,
   nameOf: station => `${station.brand}, ${formatPumpPrice(station.price)}`,
   Card: ForecourtCard,
+  Overview: PriceSpread,
   Pin: ({ place, isChosen }) => (
     <MapTag
       text={formatPumpPrice(place.price)}
@@ -35,8 +37,8 @@ const GRADES = [
   { value: 'B7', label: 'Diesel (B7)' },
 ];
 const ORDERS = [
-  { value: 'price', label: 'By price', icon: 'tag-outline' },
-  { value: 'distance', label: 'By distance', icon: 'map-marker-distance' },
+  { value: 'price', label: 'Price' },
+  { value: 'distance', label: 'Distance' },
 ];
 
 const CREDIT = {
@@ -84,7 +86,7 @@ export default function FuelPrices({ route }) {
       sorting={
         <Choices
           joined
-          label="Sort"
+          label="Sort by"
           options={ORDERS}
           value={order}
           onChange={setOrder}
