@@ -73,6 +73,10 @@ test('of streets that share a name, the nearest comes first', async () => {
   expect(first).toMatchObject({ area: 'Exeter, Devon, EX4', lat: 50.724 });
 });
 
+test('a short name is not stretched to fit another town', async () => {
+  expect(await search('paris')).toEqual([]);
+});
+
 test('a mistyped postcode is not swapped for another', async () => {
   expect(await search('SW1A 1AB')).toEqual([]);
 });

@@ -12,6 +12,8 @@ import {
 import { plainProbes, typoProbes } from './searchProbes.js';
 
 const MOST_MATCHES = 10;
+// Two slips turn a short name into a different one: Paris is not Par.
+const SHORTEST_GUESS = 7;
 const NEIGHBOURHOOD_M = 15_000;
 
 function toMatch({ id, kind, name, area, lat, lng }) {
@@ -62,7 +64,9 @@ export class PlacesService {
     }
     const loose = { ...options, isLoose: true };
     const found = plain.concat(await findByProbes(db, typoProbes(text), loose));
-    return found.length ? found : findSimilarTowns(db, key, options);
+    return found.length || key.length < SHORTEST_GUESS
+      ? found
+      : findSimilarTowns(db, key, options);
   }
 
   async nameNear(position) {

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { formatPence } from '@zoneahead/core/format/amounts';
 import {
   adviseOnDeparture,
   MARGIN_MINUTES,
@@ -14,15 +13,11 @@ import Panel from '../common/Panel';
 import Words from '../common/Words';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
-import { clockOnTrip, describeGain } from './tripWording';
+import { clockOnTrip, describeEffect, describeGain } from './tripWording';
 
 function describeCloseCall(other, trip) {
   const way = other.departAt > trip.departAt ? 'late' : 'early';
-  const extraBans = other.prohibited.length - trip.prohibited.length;
-  const effect = extraBans
-    ? `you would ${extraBans > 0 ? 'meet' : 'miss'} a ban`
-    : `the estimate would be ${formatPence(other.totalPence)}`;
-  return `Our times leave out traffic. Up to ${MARGIN_MINUTES} minutes ${way}, and ${effect}.`;
+  return `Our times leave out traffic. Up to ${MARGIN_MINUTES} minutes ${way}, and ${describeEffect(other, trip)}.`;
 }
 
 export default function DepartureAdvice({ trip, vehicle, isBusy, onChoose }) {

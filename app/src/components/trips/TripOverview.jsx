@@ -15,7 +15,6 @@ import { describeDeparture, describeLength, nameFees } from './tripWording';
 export default function TripOverview({ trip, vehicle }) {
   const styles = useSheet();
   const { onHero, onHeroMuted } = usePalette();
-  const fees = hasUnpricedFees(trip) ? `, plus ${nameFees(trip)}` : '';
   return (
     <NavyHero style={styles.card}>
       <Column gap="xs">
@@ -30,9 +29,17 @@ export default function TripOverview({ trip, vehicle }) {
         <Column accessible gap={null} style={styles.figure}>
           <Words kind="figure" color={onHero}>
             {formatPence(trip.totalPence)}
+            {hasUnpricedFees(trip) && (
+              <Words
+                kind="largeTitle"
+                color={onHero}
+              >{` + ${nameFees(trip)}`}</Words>
+            )}
           </Words>
           <Words kind="detail" color={onHeroMuted}>
-            Zone charge estimate{fees}
+            {trip.prohibited.length
+              ? 'Estimate, before any penalty'
+              : 'Zone charge estimate'}
           </Words>
         </Column>
         {vehicle ? (

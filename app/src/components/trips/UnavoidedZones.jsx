@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { listOf } from '@zoneahead/core/format/words';
 import { unavoidedZones } from '@zoneahead/core/trips/ranking';
 import { useZones } from '../../hooks/useZones';
@@ -5,35 +6,49 @@ import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
 import Row from '../layout/Row';
 
-/** Says why the best route found still meets a ban or a charge. */
-export default function UnavoidedZones({ trip, isChecked, isBusy, onRetry }) {
-  const { zoneById } = useZones();
-  const { atStart, atEnd, between } = unavoidedZones(trip);
+function explain({ atStart, atEnd, between }, isChecked, zoneById) {
   const named = ids => listOf(ids.map(id => `the ${zoneById(id).spokenName}`));
-  const inside = (verb, ids) =>
-    ids.length > 0 &&
-    `You ${verb} inside ${named(ids)}, so ${ids.length > 1 ? 'they' : 'it'} cannot be avoided.`;
+  const ends = Object.entries({ start: atStart, finish: atEnd })
+    .filter(([, ids]) => ids.length)
+    .map(([verb, ids]) => `${verb} inside ${named(ids)}`);
+  const pronoun = atStart.length + atEnd.length > 1 ? 'they' : 'it';
   const failure = isChecked
     ? 'We found no way round'
     : "We couldn't look for a way round";
-  const sentences = [
-    inside('start', atStart),
-    inside('finish', atEnd),
-    between.length > 0 && `${failure} ${named(between)}.`,
+  return [
+    ends.length && `You ${listOf(ends)}, so ${pronoun} cannot be avoided.`,
+    between.length && `${failure} ${named(between)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Says why the best route found still meets a ban or a charge. */
+export default function UnavoidedZones({ trip, isChecked, isBusy, onRetry }) {
+  const navigation = useNavigation();
+  const unavoided = unavoidedZones(trip);
+  const message = explain(unavoided, isChecked, useZones().zoneById);
+  const actions = [
+    !isChecked && {
+      label: 'Find a way round',
+      isBusy,
+      onPress: () => onRetry(),
+    },
+    unavoided.atEnd.some(id => trip.prohibited.includes(id)) && {
+      label: 'Find parking outside',
+      icon: 'parking',
+      onPress: () =>
+        navigation.navigate('Parking', { place: trip.destination }),
+    },
   ].filter(Boolean);
 
-  return sentences.length ? (
-    <Notice message={sentences.join(' ')}>
-      {!isChecked && (
-        <Row>
-          <ActionButton
-            label="Find a way round"
-            scale="small"
-            isBusy={isBusy}
-            onPress={onRetry}
-          />
+  return message ? (
+    <Notice message={message}>
+      {actions.map(action => (
+        <Row key={action.label}>
+          <ActionButton scale="small" {...action} />
         </Row>
-      )}
+      ))}
     </Notice>
   ) : null;
 }

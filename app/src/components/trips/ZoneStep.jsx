@@ -4,6 +4,7 @@ import { describeHours } from '@zoneahead/core/zones/hoursWording';
 import { ZONE_TYPE_NAMES } from '@zoneahead/core/zones/zoneDefaults';
 import { size, space } from '../../config/tokens';
 import { usePalette } from '../../hooks/usePalette';
+import ActionButton from '../common/ActionButton';
 import Pill from '../common/Pill';
 import Tappable from '../common/Tappable';
 import TimelineStep from '../common/TimelineStep';
@@ -29,7 +30,7 @@ function explainTiming({ zone, active, activeAtDeparture, outcome, days }) {
   ].filter(Boolean);
 }
 
-export default function ZoneStep({ hit, trip, onOpen }) {
+export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
   const palette = usePalette();
   const { zone, outcome, active, applies } = hit;
   const isCostly = outcome !== 'free';
@@ -75,6 +76,15 @@ export default function ZoneStep({ hit, trip, onOpen }) {
       <Words muted kind="detail">
         {[hit.reason, ...explainTiming(hit)].join(' ')}
       </Words>
+      {isCostly && hit.isUnconfirmed && onCheckVehicle && (
+        <Row>
+          <ActionButton
+            label="Confirm this vehicle"
+            scale="small"
+            onPress={onCheckVehicle}
+          />
+        </Row>
+      )}
     </TimelineStep>
   );
 }

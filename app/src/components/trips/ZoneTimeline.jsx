@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { SECOND_MS } from '@zoneahead/core/time/units';
+import { useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@zoneahead/core/time/units';
 import { durationOf } from '@zoneahead/core/trips/timedRoute';
+import { isOpen } from '@zoneahead/core/trips/tripStatus';
 import IconTile from '../common/IconTile';
 import Panel from '../common/Panel';
 import TimelineStep from '../common/TimelineStep';
@@ -29,8 +31,12 @@ function PlainStep({ icon, tone, title, detail, isLast }) {
 }
 
 export default function ZoneTimeline({ trip, hits, vehicle }) {
+  const navigation = useNavigation();
   const [openZone, setOpenZone] = useState(null);
-  const arriveAt = trip.departAt + durationOf(trip) * SECOND_MS;
+  const arriveAt =
+    trip.departAt + Math.round(durationOf(trip) / 60) * MINUTE_MS;
+  const checkVehicle = () =>
+    navigation.navigate('VehicleEditor', { vehicleId: vehicle.id });
   return (
     <Section title="Along the way">
       <Panel>
@@ -46,6 +52,7 @@ export default function ZoneTimeline({ trip, hits, vehicle }) {
               hit={hit}
               trip={trip}
               onOpen={() => setOpenZone(hit.zone)}
+              onCheckVehicle={vehicle && isOpen(trip) && checkVehicle}
             />
           ))}
           {trip.zoneHits.length === 0 && (

@@ -52,3 +52,11 @@ export function describeGain(better, worse) {
     ? 'avoid the ban'
     : `avoid ${countOf(bans, 'ban')}`;
 }
+
+/** What would follow if `trip` had the `other` price. */
+export function describeEffect(other, trip) {
+  const extraBans = other.prohibited.length - trip.prohibited.length;
+  return extraBans
+    ? `you would ${extraBans > 0 ? 'meet' : 'miss'} a ban`
+    : `the estimate would be ${formatPence(other.totalPence)}`;
+}

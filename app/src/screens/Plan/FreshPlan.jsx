@@ -41,7 +41,7 @@ export default function FreshPlan({ plan }) {
       title="Trip summary"
       footer={
         <TripActions
-          tripId={trip.id}
+          trip={trip}
           disabled={planning.isBusy}
           beforeDrive={() => save(trip)}
           aside={{

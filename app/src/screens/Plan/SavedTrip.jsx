@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { isOpen } from '@zoneahead/core/trips/tripStatus';
 import ActionButton from '../../components/common/ActionButton';
+import NotificationsOff from '../../components/common/NotificationsOff';
 import Prompt from '../../components/common/Prompt';
 import Page from '../../components/layout/Page';
 import TripActions from '../../components/trips/TripActions';
@@ -37,13 +38,17 @@ export default function SavedTrip({ saved }) {
       trailing={<TripStatusPill trip={trip} style={BESIDE_TITLE} />}
       footer={
         isOpen(trip) ? (
-          <TripActions tripId={id} aside={cancel} />
+          <TripActions trip={trip} aside={cancel} />
         ) : (
           <ActionButton {...planAgain} />
         )
       }
     >
-      <TripDetails trip={trip} onChange={changes => change(id, changes)} />
+      <TripDetails trip={trip} onChange={changes => change(id, changes)}>
+        {trip.status === 'planned' && (
+          <NotificationsOff message="You will get no reminder when it is time to leave." />
+        )}
+      </TripDetails>
       {isOpen(trip) && <ActionButton look="plain" {...planAgain} />}
       {isCancelling && (
         <Prompt

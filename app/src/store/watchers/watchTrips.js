@@ -6,13 +6,15 @@ import { changeTrip, refreshTrips, selectTrip } from '../slices/trips';
 const WELL_AHEAD_MS = 15 * MINUTE_MS;
 
 /** Trying Start drive on a later trip, and going nowhere, must not use it up. */
-const statusAfterDrive = (trip, { hasMoved, at }) =>
-  !hasMoved && trip?.departAt > at + WELL_AHEAD_MS ? 'planned' : 'completed';
+const changesAfterDrive = (trip, { hasMoved, at, summary }) =>
+  !hasMoved && trip?.departAt > at + WELL_AHEAD_MS
+    ? { status: 'planned' }
+    : { status: 'completed', departAt: summary?.startedAt ?? at };
 
 export function watchTrips({ listen, store }) {
-  const setStatus = (tripId, status) =>
+  const change = (tripId, changes) =>
     store
-      .dispatch(changeTrip(tripId, { status }))
+      .dispatch(changeTrip(tripId, changes))
       .catch(fault => toastProblem(fault.message));
 
   listen({
@@ -22,13 +24,13 @@ export function watchTrips({ listen, store }) {
   });
   listen({
     actionCreator: driveStarted,
-    effect: ({ payload }) => setStatus(payload.tripId, 'driving'),
+    effect: ({ payload }) => change(payload.tripId, { status: 'driving' }),
   });
   listen({
     actionCreator: driveEnded,
     effect({ payload }) {
       const trip = selectTrip(store.getState(), payload.tripId);
-      return setStatus(payload.tripId, statusAfterDrive(trip, payload));
+      return change(payload.tripId, changesAfterDrive(trip, payload));
     },
   });
 }

@@ -1,0 +1,101 @@
+import { OLD_DIESEL } from '../dev/samples/vehicles.js';
+import { expect, test } from './support/fixtures.js';
+import { choose } from './support/garageSteps.js';
+import { inspectScreen } from './support/inspectScreen.js';
+import { button, openTab } from './support/steps.js';
+import {
+  endField,
+  leaveAt,
+  openPlan,
+  priceTrip,
+  total,
+} from './support/tripSteps.js';
+
+const tripCard = (page, name) =>
+  page.getByRole('button', { name: new RegExp(`${name}.* from `) });
+
+const statusesOf = (driver, list) => async () =>
+  (await driver.api.get('/trips', { params: { list } })).data.trips.map(
+    trip => trip.status,
+  );
+
+const tripNotices = phone => async () =>
+  (await phone.state()).scheduled.filter(({ id }) => id.startsWith('trip/'));
+
+test('a saved trip shows on Home, and its notification starts the drive', async ({
+  page,
+  phone,
+  driver,
+}) => {
+  await openPlan({ page, driver }, OLD_DIESEL);
+  await leaveAt(page, '2027-01-12', '10:10');
+  await priceTrip(page, null, 'Brixton');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Cancel trip')).toBeVisible();
+  await expect.poll(statusesOf(driver, 'upcoming')).toEqual(['planned']);
+  await inspectScreen(page, 'trip-saved');
+
+  await button(page, 'Back').click();
+  await inspectScreen(page, 'plan-with-trip');
+  await openTab(page, 'Home');
+  await expect(tripCard(page, 'Brixton')).toContainText('£30.50 estimate');
+  await inspectScreen(page, 'home-next-trip');
+
+  await expect
+    .poll(tripNotices(phone))
+    .toMatchObject([{ fireAt: Date.parse('2027-01-12T10:10Z') }]);
+  const [notice] = await tripNotices(phone)();
+  await phone.openLink(notice.link);
+  await expect.poll(statusesOf(driver, 'upcoming')).toEqual(['driving']);
+  await button(page, 'End drive').click();
+  await expect.poll(statusesOf(driver, 'past')).toEqual(['completed']);
+});
+
+test('Start drive saves the chosen route', async ({ page, phone, driver }) => {
+  await openPlan({ page, driver }, OLD_DIESEL);
+  await priceTrip(page, null, 'Brixton');
+  await page.getByRole('radio', { name: 'Avoid zones' }).click();
+  await button(page, 'Start drive').click();
+  await expect(button(page, 'End drive')).toBeVisible();
+  await expect
+    .poll(async () => (await driver.api.get('/trips')).data.trips)
+    .toMatchObject([{ status: 'driving', totalPence: 1250 }]);
+  expect(JSON.stringify((await phone.state()).shown)).not.toContain(
+    'Time to leave',
+  );
+});
+
+test('a trip is saved and cancelled offline, and can be planned again', async ({
+  page,
+  phone,
+  driver,
+}) => {
+  await openPlan({ page, driver }, OLD_DIESEL);
+  await leaveAt(page, '2027-01-15', '09:00');
+  await priceTrip(page, 'Reading', 'Soho');
+  await expect(total(page)).toHaveText('£30.50');
+  await phone.setOnline(false);
+  await button(page, 'Save').click();
+  await expect.poll(tripNotices(phone)).toHaveLength(1);
+
+  await page.reload();
+  await tripCard(page, 'Soho').click();
+  await button(page, 'Cancel trip').click();
+  await button(page.getByRole('dialog'), 'Cancel trip').click();
+  await expect.poll(tripNotices(phone)).toEqual([]);
+  await phone.setOnline(true);
+  await expect.poll(statusesOf(driver, 'past')).toEqual(['cancelled']);
+
+  await openTab(page, 'Plan');
+  await button(page, 'See all saved trips').click();
+  await expect(button(page, 'Plan a trip')).toBeVisible();
+  await inspectScreen(page, 'trips-empty');
+  await choose(page, 'Past');
+  await expect(tripCard(page, 'Soho')).toContainText('Cancelled');
+  await inspectScreen(page, 'trips-past');
+  await tripCard(page, 'Soho').click();
+  await inspectScreen(page, 'trip-cancelled');
+  await button(page, 'Plan again').click();
+  await expect(endField(page, 'From')).toContainText('Reading');
+  await expect(endField(page, 'To')).toContainText('Soho');
+});
