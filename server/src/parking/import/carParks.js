@@ -87,7 +87,7 @@ function toCarPark(feature, audience) {
     lng,
     kind,
     isCustomersOnly: audience === 'customers',
-    isFree: isFree(tags.fee),
+    isFree: isFree(tags),
     spaces: numberLike(/^\d{1,5}$/, tags.capacity),
     maxHeightM: heightM(tags.maxheight),
     openingHours: hours?.length <= MOST_HOURS_CHARACTERS ? hours : null,
