@@ -6,7 +6,7 @@ export const WHAT_IS_STORED = [
     icon: 'server',
     title: 'On our server',
     detail:
-      'Your name, email, postcode and settings; vehicles, MOT history and reminders; trips you save; referrals, garages you chose to book with, and feedback.',
+      'Your name, email, postcode and settings; vehicles, MOT history and reminders; the planned route of trips you save or start; referrals, garages you chose to book with, and feedback.',
   },
   {
     icon: 'cellphone-lock',
@@ -18,13 +18,19 @@ export const WHAT_IS_STORED = [
     icon: 'map-marker-off',
     title: 'Nowhere',
     detail:
-      'The track of where you drive. Alerts are worked out on your phone. A search sends its position to our server, which forgets it unless you save the trip.',
+      'The track of where you drive. Alerts are worked out on your phone. A search sends its position to our server, which forgets it unless you save or start the trip.',
   },
   {
     icon: 'share-variant',
     title: 'Shared with others',
     detail:
-      'Your registration goes to DVSA for its MOT history. A garage gets your details when you open its booking page. Google draws the map, so it sees the area you view.',
+      'Your registration goes to DVSA for its MOT history. A garage gets your details when you open its booking page. Our mail service carries our emails. Google draws the map, so it sees the area you view.',
+  },
+  {
+    icon: 'delete-clock',
+    title: 'For how long',
+    detail:
+      'Our server keeps your data, even deleted vehicles and cancelled trips, until you delete your account. That removes it at once, from this phone too. A charge leaves To pay six weeks after its deadline.',
   },
 ];
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { radius, space } from '../../config/tokens';
+import { useIsTallScreen } from '../../hooks/useIsTallScreen';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
 
@@ -7,11 +8,13 @@ import Glyph from '../common/Glyph';
 export default function HeroEmblem({ icon }) {
   const styles = useSheet();
   const { good } = usePalette();
+  const isTall = useIsTallScreen();
+  const ripple = [styles.ripple, { padding: isTall ? space.xxl : space.sm }];
   return (
-    <View style={styles.ripple}>
-      <View style={styles.ripple}>
-        <View style={[styles.ripple, styles.disc]}>
-          <Glyph name={icon} size={44} color={good.onSolid} />
+    <View style={ripple}>
+      <View style={ripple}>
+        <View style={[ripple, styles.disc]}>
+          <Glyph name={icon} size={isTall ? 52 : 24} color={good.onSolid} />
         </View>
       </View>
     </View>
@@ -21,7 +24,6 @@ export default function HeroEmblem({ icon }) {
 const useSheet = themedSheet(palette => ({
   ripple: {
     alignSelf: 'center',
-    padding: space.xl,
     borderRadius: radius.round,
     backgroundColor: palette.heroCircle,
   },

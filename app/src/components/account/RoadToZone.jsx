@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: WIDTH,
     height: HEIGHT,
-    marginTop: -space.md,
     marginBottom: -space.xxl,
   },
   eastbound: { transform: [{ rotate: '90deg' }] },

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/tokens';
+import { useIsTallScreen } from '../../hooks/useIsTallScreen';
 import { usePalette } from '../../hooks/usePalette';
 import BrandMark from '../common/BrandMark';
 import Words from '../common/Words';
@@ -10,22 +11,29 @@ import RoadToZone from './RoadToZone';
 
 export default function WelcomeHero() {
   const { onHero, onHeroMuted } = usePalette();
+  const isTall = useIsTallScreen();
   return (
     <NavyHero style={styles.hero}>
+      <Row gap={null} style={styles.wordmark}>
+        <BrandMark bare size={44} />
+        <Words kind="heading" color={onHero}>
+          ZoneAhead
+        </Words>
+      </Row>
       <Column gap="sm">
-        <Row gap={null} style={styles.wordmark}>
-          <BrandMark bare size={44} />
-          <Words kind="heading" color={onHero}>
-            ZoneAhead
-          </Words>
-        </Row>
-        <Words kind="display" role="heading" color={onHero}>
+        <Words
+          kind={isTall ? 'figure' : 'display'}
+          role="heading"
+          color={onHero}
+        >
           Never be surprised by a charging zone
         </Words>
-        <Words color={onHeroMuted}>
-          Warnings before you enter, prices for your own vehicle, and MOT
-          reminders. All over the UK.
-        </Words>
+        {isTall && (
+          <Words kind="lead" color={onHeroMuted}>
+            Warnings across the UK, prices for your own vehicle, and MOT
+            reminders.
+          </Words>
+        )}
       </Column>
       <RoadToZone />
     </NavyHero>
@@ -33,7 +41,13 @@ export default function WelcomeHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingTop: space.sm },
+  // It takes most of the page's spare height, which keeps the form near the thumb.
+  hero: {
+    flexGrow: 4,
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingTop: space.sm,
+  },
   // The mark's square has a margin of its own.
   wordmark: { marginLeft: -space.sm },
 });

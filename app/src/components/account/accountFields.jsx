@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native-paper';
 import { LEAST_PASSWORD_LENGTH } from '@zoneahead/core/schemas/account';
 import { size } from '../../config/tokens';
+import Glyph from '../common/Glyph';
 import TextField from '../common/TextField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -41,6 +42,9 @@ export const ReferralField = props => (
   />
 );
 
+const OpenEye = props => <Glyph name="eye-outline" {...props} />;
+const ShutEye = props => <Glyph name="eye-off-outline" {...props} />;
+
 export function PasswordField(props) {
   const [isShown, setIsShown] = useState(false);
   return (
@@ -51,7 +55,7 @@ export function PasswordField(props) {
       secureTextEntry={!isShown}
       right={
         <TextInput.Icon
-          icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+          icon={isShown ? ShutEye : OpenEye}
           accessibilityLabel={isShown ? 'Hide password' : 'Show password'}
           forceTextInputFocus={false}
           style={THUMB_SIZED}

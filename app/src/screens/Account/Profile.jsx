@@ -35,10 +35,15 @@ export default function Profile({ navigation }) {
   return (
     <Page title="Profile">
       <Column>
-        <NameField control={form.control} {...leadingTo(form, 'postcode')} />
+        <NameField
+          control={form.control}
+          readOnly={isBusy}
+          {...leadingTo(form, 'postcode')}
+        />
         <TextField
           control={form.control}
           name="postcode"
+          readOnly={isBusy}
           label="Postcode (optional)"
           hint="Filled in for you when you book an MOT."
           autoComplete="postal-code"

@@ -6,14 +6,17 @@ import Words from '../../components/common/Words';
 import Column from '../../components/layout/Column';
 import NavyHero from '../../components/layout/NavyHero';
 import Page from '../../components/layout/Page';
+import { space } from '../../config/tokens';
 import { usePalette } from '../../hooks/usePalette';
+
+const FILLING = { flexGrow: 4, justifyContent: 'space-between', gap: space.sm };
 
 const STEPS = {
   location: {
     progress: 'Step 1 of 2',
     icon: 'navigation-variant',
     title: 'See zones coming',
-    request: 'Next, your phone will ask to share your location.',
+    request: 'Next, your phone asks about location.',
     reasons: [
       {
         icon: 'alert',
@@ -27,7 +30,7 @@ const STEPS = {
       },
       {
         icon: 'shield-lock',
-        title: 'Never stored with your account',
+        title: 'We never track your drives',
         detail: 'Used in the background only during a drive that you start',
       },
     ],
@@ -36,7 +39,7 @@ const STEPS = {
     progress: 'Step 2 of 2',
     icon: 'bell-ring',
     title: 'Hear in good time',
-    request: 'Next, your phone will ask to send notifications.',
+    request: 'Next, your phone asks about notifications.',
     reasons: [
       {
         icon: 'cellphone-message',
@@ -65,7 +68,7 @@ export default function PermissionStep({ name, onAsk, onSkip }) {
   return (
     <Page
       hero={
-        <NavyHero>
+        <NavyHero style={FILLING}>
           <Words centred kind="strong" color={onHeroMuted}>
             {progress}
           </Words>

@@ -47,7 +47,7 @@ export default function CreateAccount({ navigation, route }) {
   return (
     <Page title="Create an account">
       <Introduction icon="account-plus" title="Welcome to ZoneAhead">
-        It's free, and your location is never stored with your account.
+        It's free, and we never track where you drive.
       </Introduction>
       <Column>
         <NameField control={control} {...leadingTo(form, 'email')} />

@@ -10,7 +10,6 @@ import FormFault from '../../components/account/FormFault';
 import WelcomeHero from '../../components/account/WelcomeHero';
 import ActionButton from '../../components/common/ActionButton';
 import Notice from '../../components/common/Notice';
-import Words from '../../components/common/Words';
 import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import Row from '../../components/layout/Row';
@@ -42,40 +41,32 @@ export default function SignIn({ navigation }) {
         )}
         <EmailField control={form.control} {...leadingTo(form, 'password')} />
         <PasswordField control={form.control} {...sending(submit)} />
-        <ActionButton
-          label="Forgot password?"
-          look="plain"
-          scale="small"
-          style={styles.forgot}
-          onPress={goTo('EmailEntry', { purpose: 'reset-password' })}
-        />
+        <Row wrap spread gap={null} style={styles.byEmail}>
+          <ActionButton
+            label="Email me a link"
+            look="plain"
+            scale="small"
+            onPress={goTo('EmailEntry', { purpose: 'sign-in' })}
+          />
+          <ActionButton
+            label="Forgot password?"
+            look="plain"
+            scale="small"
+            onPress={goTo('EmailEntry', { purpose: 'reset-password' })}
+          />
+        </Row>
         <FormFault fault={fault} form={form} />
         <ActionButton label="Sign in" isBusy={isBusy} onPress={submit} />
         <ActionButton
-          label="Email me a link"
-          icon="email-fast"
+          label="Create an account"
           look="tonal"
-          onPress={goTo('EmailEntry', { purpose: 'sign-in' })}
+          onPress={goTo('CreateAccount')}
         />
-        <Row wrap gap={null} style={styles.newcomer}>
-          <Words muted>New here?</Words>
-          <ActionButton
-            label="Create an account"
-            look="plain"
-            scale="small"
-            onPress={goTo('CreateAccount')}
-          />
-        </Row>
       </Column>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  forgot: {
-    alignSelf: 'flex-end',
-    marginTop: -space.md,
-    marginBottom: -space.sm,
-  },
-  newcomer: { justifyContent: 'center' },
+  byEmail: { marginTop: -space.md, marginBottom: -space.sm },
 });
