@@ -3,8 +3,8 @@ import { sayMetres, sayPence } from '../format/speech.js';
 import { capitalise } from '../format/words.js';
 import { londonClock } from '../time/london.js';
 import { assessZone } from '../zones/assessZone.js';
-import { chargingDay } from '../zones/hours.js';
-import { describeHours, describeStatus } from '../zones/hoursWording.js';
+import { chargingDay, isOperatingAt } from '../zones/hours.js';
+import { describeStatus, hoursLines } from '../zones/hoursWording.js';
 import { paymentTerms } from '../zones/payment.js';
 import { bySeriousness } from '../zones/seriousness.js';
 import { opensSoonAt } from './stays.js';
@@ -66,10 +66,14 @@ function describeCharge({ pence, isUnconfirmed }, alert, opensAt, isAutoPaid) {
   };
 }
 
+// An entry is confirmed a little late, perhaps after the zone has shut.
+const pricingTime = ({ zone, crossedAt }, now) =>
+  isOperatingAt(zone, now) ? now : (crossedAt ?? now);
+
 function describeCost(alert, { vehicle, now, isPaid }) {
   const { zone } = alert;
   const opensAt = opensSoonAt(zone, now);
-  const at = opensAt ?? now;
+  const at = opensAt ?? pricingTime(alert, now);
   const assessment = assessZone(zone, vehicle, at);
   const { outcome, pence, isUnconfirmed } = assessment;
   const calm = { outcome: 'free', pence: 0, notes: [] };
@@ -110,7 +114,7 @@ function describeAlert(alert, context) {
     lead,
     note: capitalise([...notes, gap.note].filter(Boolean).join(' · ')),
     status: describeStatus(zone, context.now),
-    hours: describeHours(zone),
+    hours: hoursLines(zone),
     speech: [situation, gap.said, ...said]
       .filter(Boolean)
       .map(sentence => `${capitalise(sentence)}.`)
@@ -149,7 +153,12 @@ const headline = ({ zone, lead, cost }) =>
 /** One notification's text for described alerts that came together. */
 export const notificationFor = ([first, ...others]) => ({
   title: headline(first),
-  body: [first.note, first.status, first.hours, ...others.map(headline)]
+  body: [
+    first.note,
+    first.status,
+    first.hours.join(', '),
+    ...others.map(headline),
+  ]
     .filter(Boolean)
     .map(sentence => `${sentence}.`)
     .join(' '),

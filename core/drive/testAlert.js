@@ -8,7 +8,8 @@ export const testAlert = distanceM => ({
   isQuiet: false,
   lead: formatMetres(distanceM),
   cost: 'Test',
-  note: 'A real alert shows the price for your vehicle',
+  note: "A real alert gives your vehicle's price and the zone's hours",
   status: 'Nothing to pay',
+  hours: [],
   speech: `This is a test. Charging zone in ${sayMetres(distanceM)}.`,
 });

@@ -49,9 +49,18 @@ function LeadAlert({ alert, onDismiss }) {
           style={styles.dismiss}
         />
       </Row>
-      <Words kind="detail" {...text}>
-        {[alert.note, alert.hours].filter(Boolean).join('\n')}
-      </Words>
+      <Column gap={null}>
+        {alert.note ? (
+          <Words kind="strong" {...text}>
+            {alert.note}
+          </Words>
+        ) : null}
+        {alert.hours.map(line => (
+          <Words key={line} kind="detail" {...text}>
+            {line}
+          </Words>
+        ))}
+      </Column>
     </Column>
   );
 }
@@ -67,7 +76,7 @@ function OtherAlert({ alert }) {
           {alert.zone.shortName} · {alert.lead}
         </Words>
         <Words kind="caption" {...text}>
-          {alert.status} · {alert.hours}
+          {[alert.status, ...alert.hours].join(' · ')}
         </Words>
       </Column>
       <Words kind={alert.outcome === 'free' ? 'strong' : 'heading'} {...text}>

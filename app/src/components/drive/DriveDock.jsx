@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { formatRegistration } from '@zoneahead/core/format/registration';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { radius, shadow, size, space } from '../../config/tokens';
 import { useDrive } from '../../hooks/useDrive';
@@ -26,10 +27,15 @@ export default function DriveDock({ onStart, onLayout }) {
   return (
     <View style={styles.dock} onLayout={onLayout}>
       <DriveHealth destination={trip?.destination.label} />
-      <ZonesHere vehicle={vehicle} />
+      <View style={styles.zones}>
+        <ZonesHere vehicle={vehicle} />
+      </View>
       <Row wrap gap="sm" style={styles.actions}>
         <Tappable
-          aria-label={`Vehicle: ${vehicle ? vehicleName(vehicle) : 'none yet'}`}
+          aria-label={
+            vehicle &&
+            `Vehicle: ${vehicleName(vehicle)}, ${formatRegistration(vehicle.registration)}`
+          }
           onPress={() => setIsPicking(true)}
           style={styles.vehicle}
         >
@@ -62,6 +68,7 @@ const useSheet = themedSheet(palette => ({
     backgroundColor: palette.isNight ? palette.card : palette.page,
     ...shadow.raised,
   },
+  zones: { paddingHorizontal: space.md },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md },
   vehicle: {
     flexDirection: 'row',

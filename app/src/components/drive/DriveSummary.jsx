@@ -2,7 +2,7 @@ import { totalAt } from '@zoneahead/core/dues/dues';
 import { formatDuration, formatPence } from '@zoneahead/core/format/amounts';
 import { formatMoment } from '@zoneahead/core/format/dates';
 import { SECOND_MS } from '@zoneahead/core/time/units';
-import { describeHours } from '@zoneahead/core/zones/hoursWording';
+import { hoursLines } from '@zoneahead/core/zones/hoursWording';
 import { useDriveSummary } from '../../hooks/useDriveSummary';
 import IconTile from '../common/IconTile';
 import MenuRow from '../common/MenuRow';
@@ -92,7 +92,7 @@ export default function DriveSummary() {
         title="Where you are now"
         notes={parkedIn.map(({ zone, advice }) => [
           zone,
-          `${advice}\n${describeHours(zone)}`,
+          [advice, ...hoursLines(zone)].join('\n'),
         ])}
       />
       <ZoneNotes

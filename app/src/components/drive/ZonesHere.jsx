@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { describeAround } from '@zoneahead/core/zones/describeAround';
 import { useMinute } from '../../hooks/useMinute';
 import { useZoneDownload } from '../../hooks/useZoneDownload';
@@ -40,9 +41,8 @@ export default function ZonesHere({ vehicle }) {
 
   const { zone, title, detail } = describeAround(rows, vehicle, now);
   return (
-    <>
+    <View role="group" aria-label={TITLE}>
       <MenuRow
-        aria-label={[TITLE, title, detail].filter(Boolean).join('. ')}
         icon="check-circle"
         leading={zone && <ZoneRoundel type={zone.type} size={44} />}
         title={title}
@@ -59,6 +59,6 @@ export default function ZonesHere({ vehicle }) {
           onClose={() => setIsOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }

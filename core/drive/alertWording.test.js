@@ -1,0 +1,87 @@
+import { at, OLD_DIESEL, vehicle, zones } from '../zones/test/catalogue.js';
+import { describeAlerts, notificationFor } from './alertWording.js';
+
+const CLEAN_PETROL = vehicle('car', 'petrol', '2019-03-01');
+const TUESDAY = at('2027-01-12 10:00');
+
+const alert = (kind, zoneId) => ({ kind, zoneId, time: 0, distanceM: 500 });
+
+const wordsFor = (alerts, context) =>
+  describeAlerts(alerts, {
+    zones,
+    vehicle: OLD_DIESEL,
+    now: TUESDAY,
+    isPaid: () => false,
+    ...context,
+  });
+
+test.each([
+  [
+    'Congestion Charge zone in 500 metres. Eighteen pounds today.',
+    alert('approach', 'london-ccz'),
+    {},
+  ],
+  [
+    'You may have entered the Congestion Charge zone. Eighteen pounds today.',
+    alert('possible-entry', 'london-ccz'),
+    {},
+  ],
+  [
+    'Congestion Charge zone in 500 metres. Eighteen pounds from 07:00.',
+    alert('approach', 'london-ccz'),
+    { now: at('2027-01-12 06:55') },
+  ],
+  [
+    'Congestion Charge zone in 500 metres. Nothing to pay.',
+    alert('approach', 'london-ccz'),
+    { now: at('2027-01-12 18:00') },
+  ],
+  [
+    'You have entered the Congestion Charge zone. Eighteen pounds today.',
+    { ...alert('entry', 'london-ccz'), crossedAt: at('2027-01-12 18:00') - 1 },
+    { now: at('2027-01-12 18:00') },
+  ],
+  [
+    'You have entered the Congestion Charge zone. Already paid today.',
+    alert('entry', 'london-ccz'),
+    { isPaid: (zoneId, day) => day === '2027-01-12' },
+  ],
+  [
+    'You have entered the Ultra Low Emission Zone. It may cost twelve pounds fifty today.',
+    alert('entry', 'london-ulez'),
+    { vehicle: null },
+  ],
+])('says: %s', (speech, raised, context) => {
+  expect(wordsFor([raised], context)).toMatchObject([{ speech }]);
+});
+
+test('a ban comes first, then a charge that can still be avoided', () => {
+  const described = wordsFor([
+    alert('entry', 'london-lez'),
+    alert('entry', 'london-ccz'),
+    alert('approach', 'london-ulez'),
+    alert('approach', 'glasgow-lez'),
+  ]);
+  expect(described.map(({ cost }) => cost)).toEqual([
+    'Do not enter',
+    '£12.50',
+    '£18',
+    'No charge',
+  ]);
+});
+
+test('a new day is no news to a vehicle that the zone never charges', () => {
+  const midnight = [alert('new-day', 'london-ulez')];
+  expect(wordsFor(midnight)).toHaveLength(1);
+  expect(wordsFor(midnight, { vehicle: CLEAN_PETROL })).toEqual([]);
+});
+
+test('one notification holds every zone that was met together', () => {
+  const together = ['london-lez', 'london-ulez'].map(id =>
+    alert('approach', id),
+  );
+  expect(notificationFor(wordsFor(together))).toEqual({
+    title: 'ULEZ: 500 m · £12.50',
+    body: 'Estimate for today. Operating now. Every day, 24 hours. LEZ: 500 m · No charge.',
+  });
+});
