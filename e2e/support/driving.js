@@ -4,6 +4,11 @@ import { addVehicle } from './vehicles.js';
 
 export const banner = page => page.getByRole('alert', { name: 'Zone alert' });
 
+export const zonesHere = page =>
+  page
+    .getByRole('group', { name: 'Zones here and nearby' })
+    .getByRole('button');
+
 export const tuesdayAt = clock => londonTime('2027-01-12', clock);
 
 /** A second passes on the phone before each fix; null is a second with none. */
@@ -30,7 +35,7 @@ export async function openMap(
   await signIn(page, driver);
   await phone.update({ position: from });
   await openTab(page, 'Map');
-  await page.getByRole('button', { name: 'Zones here and nearby' }).waitFor();
+  await zonesHere(page).waitFor();
   await page
     .getByRole('button', { name: `Vehicle: ${vehicle.make}` })
     .waitFor();
