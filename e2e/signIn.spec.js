@@ -191,6 +191,9 @@ test('a forgotten password is reset, after a spell of no mail', async ({
     await backend.control.put('/mail/mood', { mood: 'normal' });
   }
   await button(page, 'Send email').click();
+  await heading(page, 'Check your email').waitFor();
+  // Counted at once, since the toast would also time out by itself.
+  expect(await button(page, 'Retry').count()).toBe(0);
   await phone.openLink((await letterTo(backend, driver.email, 'Reset')).link);
   await field(page, 'New password').fill(NEW_PASSWORD);
   await button(page, 'Show password').click();

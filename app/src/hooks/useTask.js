@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { toastNetworkFault } from '../utils/toasts';
+import { toastNetworkFault, withdrawRetry } from '../utils/toasts';
 
 const IDLE = { isBusy: false, fault: null };
 
@@ -14,9 +14,11 @@ export function useTask(thunk, { onDone } = {}) {
   const [progress, setProgress] = useState(IDLE);
   const latestOnDone = useRef();
   latestOnDone.current = onDone;
+  const retry = useRef();
 
   const run = useCallback(
     async function attempt(...args) {
+      withdrawRetry(retry.current);
       setProgress({ isBusy: true, fault: null });
       try {
         const value = await dispatch(thunk(...args));
@@ -25,7 +27,8 @@ export function useTask(thunk, { onDone } = {}) {
         return { ok: true, value };
       } catch (fault) {
         setProgress({ isBusy: false, fault });
-        toastNetworkFault(fault, () => attempt(...args));
+        retry.current = () => attempt(...args);
+        toastNetworkFault(fault, retry.current);
         return { ok: false, fault };
       }
     },

@@ -1,7 +1,11 @@
 import Toast from 'react-native-toast-message';
 
-const show = (props, visibilityTime) =>
+let offeredRetry;
+
+function show(props, visibilityTime) {
+  offeredRetry = props.onRetry;
   Toast.show({ type: 'zoneAhead', props, visibilityTime });
+}
 
 export const toastDone = message =>
   show({ message, icon: 'check-circle' }, 3000);
@@ -15,3 +19,8 @@ export function toastNetworkFault(fault, onRetry) {
 }
 
 export const hideToast = () => Toast.hide();
+
+/** Hides the toast that offers `onRetry`, but none that has replaced it. */
+export function withdrawRetry(onRetry) {
+  if (onRetry && onRetry === offeredRetry) hideToast();
+}

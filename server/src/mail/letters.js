@@ -1,5 +1,4 @@
 // Anyone can have a mail sent to any address, so none quotes what was typed.
-import { formatDuration } from '@zoneahead/core/format/amounts';
 import { PROOF_LIFE_MINUTES } from '@zoneahead/core/schemas/account';
 import {
   brandedPage,
@@ -42,7 +41,7 @@ const PROOF_WORDING = {
 
 export function proofLetter(purpose, { link, code }) {
   const { subject, opening, action, ifNotYou } = PROOF_WORDING[purpose];
-  const life = formatDuration(PROOF_LIFE_MINUTES[purpose] * 60);
+  const life = `${PROOF_LIFE_MINUTES[purpose]} minutes`;
   return letter(subject, [
     paragraph(opening),
     button(action, link),

@@ -1,4 +1,3 @@
-import { formatDuration } from '@zoneahead/core/format/amounts';
 import {
   EMAIL_CODE_LENGTH,
   emailCodeRules,
@@ -59,7 +58,7 @@ export default function CodeForm({ purpose, sent, request, check, onRetype }) {
         control={form.control}
         name="code"
         label={`${EMAIL_CODE_LENGTH}-digit code`}
-        hint={`It works for ${formatDuration(PROOF_LIFE_MINUTES[purpose] * 60)}. Not there? Look in your junk folder.`}
+        hint={`It works for ${PROOF_LIFE_MINUTES[purpose]} minutes. Not there? Look in your junk folder.`}
         inputMode="numeric"
         autoComplete="one-time-code"
         contentStyle={SPACED_DIGITS}

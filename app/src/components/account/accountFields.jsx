@@ -72,7 +72,7 @@ export const NewPasswordField = props => (
   <PasswordField
     label="New password"
     autoComplete="new-password"
-    hint={`At least ${LEAST_PASSWORD_LENGTH} characters. Three random words work well.`}
+    hint={`At least ${LEAST_PASSWORD_LENGTH} characters. Try three random words.`}
     {...props}
   />
 );
