@@ -1,13 +1,14 @@
 import { SECOND_MS } from '../time/units.js';
-import {
-  afterDoubt,
-  afterReading,
-  UNTOLD,
-  withTimesShifted,
-} from './tracking/alertRules.js';
 import { createCarTrack } from './tracking/carTrack.js';
 import { isUsable } from './tracking/fixes.js';
 import { createZoneGauge, warningReachM } from './tracking/zoneGauge.js';
+import {
+  afterDoubt,
+  afterReading,
+  eventsBetween,
+  UNTOLD,
+  withTimesShifted,
+} from './tracking/zoneRecord.js';
 
 const SILENCE_S = 20;
 // A smaller step back is the phone correcting its clock, and fixes soon catch up.
@@ -15,121 +16,112 @@ const CLOCK_SET_BACK_MS = 2 * SECOND_MS;
 
 /**
  * Turns a drive's fixes into events: approach, entry, possible-entry and exit.
- * It knows only geometry. `saved` is what an earlier tracker's `save` gave.
+ * It knows only geometry. `saved` is what an earlier tracker's `save` gave,
+ * which holds no position and is the same object until it is worth storing.
  */
 export function createZoneTracker(index, saved) {
-  const watches = index.areas.map(({ zoneIds, boundary }) => ({
-    zoneIds,
-    gauge: createZoneGauge(boundary),
-  }));
-  const gauges = new Map(
-    watches.flatMap(({ zoneIds, gauge }) => zoneIds.map(id => [id, gauge])),
-  );
-  let memory = saved ?? { changedAt: null, zones: {} };
-  const isResumed = memory.changedAt !== null;
-  let track = createCarTrack();
+  let memory = saved ?? { changedAt: null, records: {} };
   let clockAt = memory.changedAt ?? -Infinity;
   let lastFixAt = null;
   let lastMovedAt = null;
-  let events;
-  let tellingOf;
+  let track;
+  let watches;
+  let gauges;
+  startMeasuring();
 
-  function begin(now) {
-    events = [];
-    if (now < clockAt - CLOCK_SET_BACK_MS) setClockBack(now);
-    clockAt = now;
+  function startMeasuring() {
+    track = createCarTrack();
+    watches = index.areas.map(({ zoneIds, boundary }) => ({
+      zoneIds,
+      gauge: createZoneGauge(boundary),
+    }));
+    gauges = new Map(
+      watches.flatMap(({ zoneIds, gauge }) => zoneIds.map(id => [id, gauge])),
+    );
   }
 
-  function setClockBack(now) {
+  const recordOf = zoneId => memory.records[zoneId] ?? UNTOLD;
+
+  function store(zoneId, record) {
+    const records = { ...memory.records, [zoneId]: record };
+    memory = { changedAt: clockAt, records };
+  }
+
+  function report(zoneId, after, events) {
+    const before = recordOf(zoneId);
+    if (after === before) return;
+    store(zoneId, after);
+    const { reading } = gauges.get(zoneId);
+    for (const event of eventsBetween(before, after, reading)) {
+      events.push({ ...event, zoneId, time: clockAt });
+    }
+  }
+
+  function readClock(now) {
     const byMs = now - clockAt;
-    const zones = Object.entries(memory.zones).map(([zoneId, record]) => [
-      zoneId,
-      withTimesShifted(record, byMs),
-    ]);
-    if (memory.changedAt !== null) {
-      memory = { changedAt: now, zones: Object.fromEntries(zones) };
+    clockAt = now;
+    if (byMs >= -CLOCK_SET_BACK_MS) return;
+    for (const [zoneId, record] of Object.entries(memory.records)) {
+      store(zoneId, withTimesShifted(record, byMs));
     }
     if (lastFixAt !== null) lastFixAt += byMs;
-    if (lastMovedAt !== null) lastMovedAt += byMs;
-    track = createCarTrack();
+    startMeasuring();
   }
 
-  function tell(kind) {
-    const { distanceM, crossedAt, hasBeenOutside } =
-      gauges.get(tellingOf).reading;
-    const event = { kind, zoneId: tellingOf, time: clockAt };
-    if (kind === 'approach') {
-      event.distanceM = distanceM;
-    } else if (kind !== 'exit') {
-      event.crossedAt = crossedAt;
-      event.startedInside = !isResumed && !hasBeenOutside;
+  function noteStart(fix) {
+    memory = { ...memory, changedAt: clockAt };
+    for (const zoneId of index.zonesAt(fix)) {
+      store(zoneId, { ...UNTOLD, isStartingPlace: true });
     }
-    events.push(event);
-  }
-
-  function recordOf(zoneId) {
-    tellingOf = zoneId;
-    return memory.zones[zoneId] ?? UNTOLD;
-  }
-
-  function remember(zoneId, record) {
-    if (record === (memory.zones[zoneId] ?? UNTOLD)) return;
-    memory = {
-      changedAt: clockAt,
-      zones: { ...memory.zones, [zoneId]: record },
-    };
   }
 
   function onFix(fix, { alertDistanceM, now }) {
-    begin(now);
+    readClock(now);
+    const events = [];
     const { car, follow } = track;
     if (!isUsable(fix, now) || fix.time < car.fix?.time) return events;
+    if (memory.changedAt === null) noteStart(fix);
     follow(fix);
     lastFixAt = fix.time;
     if (car.hasMoved) lastMovedAt = fix.time;
-    if (memory.changedAt === null) memory = { ...memory, changedAt: now };
 
     const reachM = warningReachM(car, alertDistanceM);
     for (const { zoneIds, gauge } of watches) {
       if (!gauge.measure(car, alertDistanceM, reachM)) continue;
       for (const zoneId of zoneIds) {
-        remember(zoneId, afterReading(recordOf(zoneId), gauge, car, now, tell));
+        report(zoneId, afterReading(recordOf(zoneId), gauge, car, now), events);
       }
     }
     return events;
   }
 
-  function voiceDoubts(now) {
+  /** With no more fixes to wait for, owns up to any zone left in doubt. */
+  function finish(now) {
+    readClock(now);
+    const events = [];
     for (const [zoneId, gauge] of gauges) {
       if (gauge.endsInDoubt(track.car)) {
-        remember(zoneId, afterDoubt(recordOf(zoneId), now, tell));
+        report(zoneId, afterDoubt(recordOf(zoneId), now), events);
       }
     }
+    return events;
   }
 
   function onTick(now) {
-    begin(now);
+    readClock(now);
     const { fix, usualGapS } = track.car;
-    if (fix && now - fix.time >= (SILENCE_S + usualGapS) * SECOND_MS) {
-      voiceDoubts(now);
-    }
-    return events;
-  }
-
-  function finish(now) {
-    begin(now);
-    if (track.car.fix) voiceDoubts(now);
-    return events;
+    const isSilent = now - fix?.time >= (SILENCE_S + usualGapS) * SECOND_MS;
+    return isSilent ? finish(now) : [];
   }
 
   function standing() {
     const inside = [];
     const perhapsInside = [];
     const approaching = [];
-    for (const zoneId in memory.zones) {
+    for (const zoneId in memory.records) {
       const reading = gauges.get(zoneId)?.reading;
       if (!reading) continue;
-      const { side, isLeftBehind } = memory.zones[zoneId];
+      const { side, isLeftBehind } = memory.records[zoneId];
       if (side === 'inside') inside.push(zoneId);
       else if (side === 'perhaps') perhapsInside.push(zoneId);
       else if (reading.isNear && !isLeftBehind) {

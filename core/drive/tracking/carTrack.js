@@ -2,9 +2,8 @@ import CheapRuler from 'cheap-ruler';
 import { SECOND_MS } from '../../time/units.js';
 import { hasHeading, hasSpeed } from './fixes.js';
 import { createLeaps, isDrivableGap, smallestLeapM } from './leaps.js';
-import { createMovement } from './movement.js';
+import { createMovement, DRIVING_MPS } from './movement.js';
 
-const DRIVING_MPS = 2.5;
 // Drift alone looks like this much speed for each metre of error.
 const DRIFT_MPS_PER_M = 0.4;
 const BEST_ERROR_M = 4;
@@ -116,15 +115,17 @@ export function createCarTrack() {
       if (!isReported && gapS > 0) {
         inferVelocity(Math.min(1, gapS / VELOCITY_BLEND_S));
       }
-    } else if (repeatsLastStep(leastM)) {
+    } else if (repeatsLastStep(Math.min(leastM, oddM / 3))) {
       inferVelocity(1);
     } else {
       car.leapM = oddM;
       leaps.add(car, oddEastM, oddNorthM);
       if (!isReported && isDrivableGap(car)) inferVelocity(1);
     }
-    lastStepEastMps = gapS > 0 ? stepEastM / gapS : 0;
-    lastStepNorthMps = gapS > 0 ? stepNorthM / gapS : 0;
+    if (gapS > 0) {
+      lastStepEastMps = stepEastM / gapS;
+      lastStepNorthMps = stepNorthM / gapS;
+    }
   }
 
   // Two like steps are real travel, whatever speed the phone reports.

@@ -12,9 +12,11 @@ const SETTLE_MS = 3.5 * SECOND_MS;
 const UNBROKEN_S = 3;
 const UNSEEN_SPURT_MPS = 15;
 
+export const isOpenSky = errorM => errorM <= OPEN_SKY_ERROR_M;
+
 /** How far out a fix can be while still claiming its accuracy. */
-export const strayReachM = errorM =>
-  errorM <= OPEN_SKY_ERROR_M ? OPEN_SKY_STRAY_M : REFLECTION_M;
+const strayReachM = errorM =>
+  isOpenSky(errorM) ? OPEN_SKY_STRAY_M : REFLECTION_M;
 
 export const smallestLeapM = errorM => Math.max(20, 1.5 * errorM);
 

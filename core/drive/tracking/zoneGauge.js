@@ -18,9 +18,9 @@ const allowanceM = car => Math.min(1.5 * car.usualErrorM, 30);
 
 /** How far off a zone can earn a warning, allowing for the wait for the next fix. */
 export function warningReachM(car, alertDistanceM) {
-  const waitS = Math.min(car.usualGapS, NOTICE_S);
-  const noticeM = car.speedMps * (NOTICE_S + waitS);
-  return Math.max(alertDistanceM, Math.min(noticeM, EARLIEST_WARNING_M));
+  const noticeM = Math.max(alertDistanceM, car.speedMps * NOTICE_S);
+  const waitM = car.speedMps * Math.min(car.usualGapS, NOTICE_S);
+  return Math.min(noticeM + waitM, EARLIEST_WARNING_M);
 }
 
 /** Measures the car against one boundary. `reading` is changed in place. */
@@ -35,7 +35,6 @@ export function createZoneGauge(boundary) {
     isNear: false,
     isEntryPending: false,
     crossedAt: null,
-    hasBeenOutside: false,
   };
   let isInside = false;
   let edge = null;
@@ -85,7 +84,6 @@ export function createZoneGauge(boundary) {
     reading.side = evidence.weigh(car, depthM);
     reading.distanceM = Math.max(0, -depthM);
     reading.isEntryPending = evidence.isEntryPending();
-    reading.hasBeenOutside ||= !isInside;
     judgeNearness(car, alertDistanceM, reachM);
     settledUntilM = sameSideUntilM - car.doubtM;
 
