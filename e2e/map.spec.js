@@ -21,7 +21,7 @@ test('on arrival the map gives the zones, their hours and their prices', async (
   await inspectScreen(page, 'map');
   await zonesHere(page).click();
   await expect(page.getByRole('dialog')).toContainText(
-    /You are inside.*until 18:00.*£18/s,
+    /Inside 3 zones.*until 18:00.*£18.*Mon–Fri 07:00–18:00.*Every fuel pays/s,
   );
   await inspectScreen(page, 'zones-here');
   await page.getByRole('button', { name: 'London Congestion Charge' }).click();

@@ -48,6 +48,6 @@ export function adviseParked(zone, vehicle, now) {
     return `Free to leave after ${londonClock(changesAt)}`;
   }
   return next.outcome === 'ban'
-    ? 'Parking is no offence, but driving out can bring a penalty'
+    ? 'No penalty while parked, but driving out can bring one'
     : `Free while parked, and ${cost} on each day you drive`;
 }

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatMetres } from '@zoneahead/core/format/amounts';
+import { countOf, formatMetres } from '@zoneahead/core/format/amounts';
 import { NEARBY_M } from '@zoneahead/core/zones/zonesAround';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
 import RowGroup from '../common/RowGroup';
+import Section from '../layout/Section';
 import Sheet from '../layout/Sheet';
 import ZoneRow from '../zones/ZoneRow';
 import ZoneSheet from '../zones/ZoneSheet';
+import ZoneBrief from './ZoneBrief';
 
-/** Lists `{ zone, distanceM }` rows, each of which opens the zone's details. */
+/** Lists `{ zone, isInside, distanceM }` rows; each opens the zone's details. */
 export default function ZoneListSheet({ title, rows, vehicle, onClose }) {
   const navigation = useNavigation();
   const [opened, setOpened] = useState(null);
@@ -22,21 +24,28 @@ export default function ZoneListSheet({ title, rows, vehicle, onClose }) {
       />
     );
   }
+  const here = rows.filter(({ isInside }) => isInside);
+  const nearby = rows.filter(({ isInside }) => !isInside);
+  const shown = zone => ({ zone, vehicle, onPress: () => setOpened(zone) });
   return (
     <Sheet title={title} onClose={onClose}>
-      {rows.length ? (
-        <RowGroup>
-          {rows.map(({ zone, distanceM }) => (
-            <ZoneRow
-              key={zone.id}
-              zone={zone}
-              vehicle={vehicle}
-              distanceM={distanceM}
-              onPress={() => setOpened(zone)}
-            />
+      {here.length > 0 && (
+        <Section title={`Inside ${countOf(here.length, 'zone')}`}>
+          {here.map(({ zone }) => (
+            <ZoneBrief key={zone.id} {...shown(zone)} />
           ))}
-        </RowGroup>
-      ) : (
+        </Section>
+      )}
+      {nearby.length > 0 && (
+        <Section title="Nearby">
+          <RowGroup>
+            {nearby.map(({ zone, distanceM }) => (
+              <ZoneRow key={zone.id} distanceM={distanceM} {...shown(zone)} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {rows.length === 0 && (
         <Notice
           icon="check-circle"
           title={`No zones within ${formatMetres(NEARBY_M)}`}

@@ -52,9 +52,7 @@ export default function ZonesHere({ vehicle }) {
       {isOpen && (
         <ZoneListSheet
           title={TITLE}
-          rows={rows.map(row =>
-            row.isInside ? { ...row, distanceM: 0 } : row,
-          )}
+          rows={rows}
           vehicle={vehicle}
           onClose={() => setIsOpen(false)}
         />

@@ -76,7 +76,7 @@ export default function ZoneMap({ camera, vehicle, routePolyline, padding }) {
       {tapped.length > 1 && (
         <ZoneListSheet
           title="Zones at this spot"
-          rows={tapped.map(zone => ({ zone }))}
+          rows={tapped.map(zone => ({ zone, isInside: true }))}
           {...sheet}
         />
       )}
