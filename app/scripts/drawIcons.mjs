@@ -80,5 +80,7 @@ const starPoints = Array.from({ length: 10 }, (_, corner) => {
   const [reach, angle] = [corner % 2 ? 21 : 45, (corner * Math.PI) / 5];
   return [50 + reach * Math.sin(angle), 54 - reach * Math.cos(angle)];
 });
-const star = `<polygon points="${starPoints.join(' ')}" fill="#fff" stroke="#fff" stroke-width="10"/>`;
-await savePng('src/assets/star.png', picture(160, star));
+const star = fill =>
+  `<polygon points="${starPoints.join(' ')}" fill="${fill}" stroke="#fff" stroke-width="9"/>`;
+await savePng('src/assets/star.png', picture(160, star('#fff')));
+await savePng('src/assets/starEdge.png', picture(160, star('none')));

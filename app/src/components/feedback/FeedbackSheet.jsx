@@ -6,6 +6,8 @@ import { useFeedbackForm } from '../../hooks/useFeedback';
 import ActionButton from '../common/ActionButton';
 import FieldNote from '../common/FieldNote';
 import TextField from '../common/TextField';
+import Words from '../common/Words';
+import Column from '../layout/Column';
 import Sheet from '../layout/Sheet';
 import StarField from './StarField';
 
@@ -28,7 +30,12 @@ function FeedbackForm({ onSent }) {
         render={renderSheetInput}
       />
       <FieldNote error={problem} />
-      <ActionButton label="Send feedback" isBusy={isBusy} onPress={send} />
+      <Column gap="sm">
+        <ActionButton label="Send feedback" isBusy={isBusy} onPress={send} />
+        <Words muted centred kind="detail">
+          It goes only to us, with your email address.
+        </Words>
+      </Column>
     </>
   );
 }
