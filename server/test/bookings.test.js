@@ -38,6 +38,11 @@ describe('a partner upload', () => {
     expect(await listed()).toEqual(['near', 'far']);
   });
 
+  test('with a stray comma says where it is', async () => {
+    const { body } = await upload('{"partners":[],}').type('json').expect(400);
+    expect(body.message).toBe('The body is not valid JSON at position 15.');
+  });
+
   test('is only for the admin', async () => {
     const body = { partners: [partner('new')] };
     await upload(body, server.anonymous()).expect(401);

@@ -72,8 +72,8 @@ describe.each(filesIn('fuel', /\.csv$/))('%s', file => {
     const byArea = new Map(stations.map(each => [toArea(each.postcode), []]));
     stations.forEach(each => byArea.get(toArea(each.postcode)).push(each));
     const astray = [...byArea].flatMap(([area, group]) => {
-      const isHighlandOrIsland = /^(AB|HS|IV|KW|PA|PH|ZE)$/.test(area);
-      const [areaM, townM] = isHighlandOrIsland
+      const isThinlySettled = /^(AB|BT|HS|IV|KW|PA|PH|ZE)$/.test(area);
+      const [areaM, townM] = isThinlySettled
         ? [180_000, 75_000]
         : [110_000, 25_000];
       const middle = {

@@ -5,7 +5,8 @@ import { useTestServer } from './testServer.js';
 const server = useTestServer();
 
 const HERE = { lat: 53.8, lng: -1.55 };
-const POINT = { type: 'Point', coordinates: [HERE.lng, HERE.lat] };
+const pointAt = (...coordinates) => ({ type: 'Point', coordinates });
+const POINT = pointAt(HERE.lng, HERE.lat);
 
 function square(degrees) {
   const corners = [
@@ -108,7 +109,22 @@ test.each([
   expect(await stored()).toMatchObject([expected]);
 });
 
-const pointAt = (...coordinates) => ({ type: 'Point', coordinates });
+test('an unnamed car park takes the name of a street close by', async () => {
+  await server.database.query(
+    `INSERT INTO place_names (key, place_id, kind, name, area, area_keys, lat, lng, fame)
+     VALUES ('kirkgate', '1', 'street', 'Kirkgate', '', '', 52.001, -1, 0)`,
+  );
+  await load(
+    geoJson(
+      feature({ osm_id: '1' }, pointAt(-1, 52)),
+      feature({ osm_id: '2' }, pointAt(-1, 52.004)),
+    ),
+  );
+  expect(await stored()).toMatchObject([
+    { name: 'Car park near Kirkgate' },
+    { name: 'Car park' },
+  ]);
+});
 
 test.each([
   [{ access: 'private' }, POINT, 'not open to the public'],

@@ -14,9 +14,10 @@ const QUERY =
   'registration={registration}&name={name}&email={email}&postcode={postcode}&motExpiry={motExpiry}';
 
 // Northern Ireland tests only at its government's own centres.
-function countFor({ nation, population }) {
+function countFor({ nation, population, lat }) {
   if (nation === 'Northern Ireland') return 0;
-  if (nation === 'England' && population < SMALLEST_TOWN) return 0;
+  const hasTownsNearby = nation === 'England' && lat > 50 && lat < 55;
+  if (hasTownsNearby && population < SMALLEST_TOWN) return 0;
   return 1 + Math.round(population / PEOPLE_PER_GARAGE);
 }
 

@@ -6,7 +6,13 @@ const FRAMEWORK_REFUSALS = {
   404: ['not-found', 'There is nothing at this address.'],
   413: ['too-large', 'The request is too large.'],
 };
-const UNREADABLE = ['unreadable', 'The request could not be read.'];
+
+// The parser's own message can quote the body, so only its position is kept.
+function whyUnreadable({ message }) {
+  if (!/JSON/.test(message)) return 'The request could not be read.';
+  const [where = ''] = / at position \d+/.exec(message) ?? [];
+  return `The body is not valid JSON${where}.`;
+}
 
 const isLostConnection = error =>
   /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(error.code) ||
@@ -16,7 +22,10 @@ function toRefusal(error) {
   if (error instanceof Refusal) return error;
   const status = error.getStatus?.() ?? error.statusCode;
   if (status >= 400 && status < 500) {
-    return new Refusal(status, ...(FRAMEWORK_REFUSALS[status] ?? UNREADABLE));
+    return new Refusal(
+      status,
+      ...(FRAMEWORK_REFUSALS[status] ?? ['unreadable', whyUnreadable(error)]),
+    );
   }
   return isLostConnection(error)
     ? new Refusal(503, 'unavailable', 'ZoneAhead is busy. Try again shortly.')

@@ -15,6 +15,13 @@ const DETAILS = [
 export const findCarParks = (db, search) =>
   findNearest(db, 'car_parks', DETAILS, search);
 
+/** As three lists, which hold a million streets in far less memory than rows. */
+export const findStreets = db =>
+  db.row(
+    `SELECT json_agg(name) AS names, json_agg(lat) AS lats, json_agg(lng) AS lngs
+     FROM place_names WHERE kind = 'street'`,
+  );
+
 export const replaceCarParks = (db, rows, reporting) =>
   replaceTable(db, {
     ...reporting,

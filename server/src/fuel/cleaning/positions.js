@@ -3,8 +3,7 @@
 import Flatbush from 'flatbush';
 import { toArea, toOutcode } from 'postcode';
 import { isInUkBounds } from '@zoneahead/core/geometry/uk';
-
-const KM_PER_DEGREE = { lat: 111, lng: 66 };
+import { toKm } from '../../nearby/flatKm.js';
 
 // Counting to the sixth neighbour stops a few wrong stations backing each other.
 const NEIGHBOURS = 6;
@@ -13,11 +12,6 @@ const NEXT_DOOR_KM = 4;
 const DISTRICT_REACH_KM = 12;
 const WIDEST_DISTRICT_KM = 80;
 const CLEARLY_FURTHER = 3;
-
-const toKm = ({ lat, lng }) => [
-  lng * KM_PER_DEGREE.lng,
-  lat * KM_PER_DEGREE.lat,
-];
 
 /** Gives the distance in km from a point to the nth nearest, `self` apart. */
 function distanceFinder(stations) {

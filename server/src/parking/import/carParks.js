@@ -43,8 +43,14 @@ function kindOf({ park_ride: parkAndRide = 'no', parking = '' }) {
   return kind ?? 'surface';
 }
 
+function sized(noun, areaM2) {
+  if (areaM2 >= LARGE_M2) return `large ${noun}`;
+  return `${areaM2 <= SMALL_M2 ? 'small' : 'mid-sized'} ${noun}`;
+}
+
 /** Nine in ten have no name, so they are told apart by what else is known. */
-function labelFor({ tags, areaM2 }, kind) {
+function labelFor(feature, kind, streetNear) {
+  const { tags, areaM2 } = feature;
   if (tags.name) return tags.name;
   const noun = CAR_PARK_KINDS[kind].toLowerCase();
   const landmark =
@@ -55,9 +61,9 @@ function labelFor({ tags, areaM2 }, kind) {
     tags.operator;
   if (/car ?park|parking/i.test(landmark)) return landmark;
   if (landmark) return `${landmark} ${noun}`;
-  if (kind !== 'surface' || !areaM2) return noun;
-  if (areaM2 >= LARGE_M2) return `large ${noun}`;
-  return `${areaM2 <= SMALL_M2 ? 'small' : 'mid-sized'} ${noun}`;
+  const described = kind === 'surface' && areaM2 ? sized(noun, areaM2) : noun;
+  const street = streetNear(feature);
+  return street ? `${described} near ${street}` : described;
 }
 
 /** Null where it is not known, or depends on the time or the stay. */
@@ -76,13 +82,16 @@ function heightM(text) {
   return Math.floor((feet * 12 + Number(inches)) * CM_PER_INCH) / 100;
 }
 
-function toCarPark(feature, audience) {
+function toCarPark(feature, audience, streetNear) {
   const { id, tags, lat, lng } = feature;
   const kind = kindOf(tags);
   const hours = tags.opening_hours;
   return {
     placeId: String(id ?? `at/${lat},${lng}`),
-    name: capitalise(labelFor(feature, kind)).slice(0, MOST_NAME_CHARACTERS),
+    name: capitalise(labelFor(feature, kind, streetNear)).slice(
+      0,
+      MOST_NAME_CHARACTERS,
+    ),
     lat,
     lng,
     kind,
@@ -95,7 +104,7 @@ function toCarPark(feature, audience) {
 }
 
 /** The car parks that the public can use, from OpenStreetMap features. */
-export async function* publicCarParks(features, tally) {
+export async function* publicCarParks(features, { tally, streetNear }) {
   for await (const feature of features) {
     const audience = audienceOf(feature.tags);
     if (feature.tags.amenity?.toLowerCase() !== 'parking') {
@@ -108,7 +117,7 @@ export async function* publicCarParks(features, tally) {
       tally.drop('not a latitude and longitude in the UK');
     } else {
       if (!feature.tags.name) tally.mend('no name, so given a label');
-      yield toCarPark(feature, audience);
+      yield toCarPark(feature, audience, streetNear);
     }
   }
 }

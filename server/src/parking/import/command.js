@@ -1,11 +1,14 @@
 import { createReadStream } from 'node:fs';
 import { runImport } from '../../imports/runImport.js';
-import { replaceCarParks } from '../parking.sql.js';
+import { findStreets, replaceCarParks } from '../parking.sql.js';
 import { publicCarParks } from './carParks.js';
+import { streetFinder } from './nearestStreet.js';
 import { osmFeatures } from './osmFeatures.js';
 
-async function* carParksIn(file, tally) {
-  yield* publicCarParks(osmFeatures(createReadStream(file)), tally);
+async function* carParksIn(file, { database, tally }) {
+  const streetNear = streetFinder(await findStreets(database));
+  const features = osmFeatures(createReadStream(file));
+  yield* publicCarParks(features, { tally, streetNear });
 }
 
 export function run({ args, ...command }) {
@@ -14,7 +17,7 @@ export function run({ args, ...command }) {
       'Name one OpenStreetMap file, as GeoJSON or Overpass JSON.',
     );
   }
-  return runImport(command, 'car park', ({ database, ...reporting }) =>
-    replaceCarParks(database, carParksIn(args[0], reporting.tally), reporting),
+  return runImport(command, 'car park', tools =>
+    replaceCarParks(tools.database, carParksIn(args[0], tools), tools),
   );
 }
