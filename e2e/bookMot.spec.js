@@ -15,10 +15,10 @@ const referralsOf = ({ database }, { user }) =>
     [user.id],
   );
 
-async function openBookMot(page, driver) {
+async function openBookMot(page, driver, motExpiry = '2027-03-01') {
   const vehicle = await addVehicle(driver, {
     ...CLEAN_PETROL,
-    motExpiry: '2027-03-01',
+    motExpiry,
   });
   await signIn(page, driver);
   await openTab(page, 'Garage');
@@ -95,6 +95,16 @@ test('a referral made as the signal drops is sent later', async ({
     'LP19PET',
   );
   await expect.poll(() => referralsOf(backend, driver)).toHaveLength(1);
+});
+
+test('an expired MOT says how the car may still be driven', async ({
+  page,
+  driver,
+}) => {
+  await openBookMot(page, driver, '2027-01-04');
+  await expect(page.getByText('Drive it only to a booked test')).toBeVisible();
+  await expect(garages(page).first()).toBeVisible();
+  await inspectScreen(page, 'book-mot-expired');
 });
 
 test.describe('in Belfast', () => {

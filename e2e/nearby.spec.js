@@ -82,6 +82,7 @@ test('old prices are marked, and the source takes error reports', async ({
     /148\.9p.*Updated Sun 10 Jan at 09:00\(may be out of date\)$/,
     /149\.9p.*Updated Sun 10 Jan at 11:00$/,
   ]);
+  await expect(page.getByText('Average149.4p')).toBeVisible();
   await inspectScreen(page, 'fuel-old-price');
   await page.getByRole('link', { name: 'Report an error at gov.uk' }).click();
   expect((await phone.state()).handoffs).toMatchObject([
@@ -158,6 +159,8 @@ test('a slow search shows skeletons, and a failed one can be retried', async ({
   ).toBeVisible();
   await inspectScreen(page, 'parking-loading');
   await (await held).fulfill({ status: 502 });
+  await expect(button(page, 'Retry')).toBeVisible();
+  await inspectScreen(page, 'parking-failed');
   await button(page, 'Try again').click();
   await expect(cards(page).first()).toBeVisible();
 });
@@ -190,16 +193,16 @@ test.describe('in the Congestion Charge zone', () => {
     await expect(choice(page, 'Diesel (B7)')).toBeChecked();
     await choice(page, 'Distance').click();
     const nearest = async () => (await cardTexts(page))[0];
-    await expect.poll(nearest).toContain('£30.50 zone charge');
+    await expect.poll(nearest).toContain('£30.50 estimate');
     await inspectScreen(page, 'fuel-in-zone');
 
     await page.getByRole('button', { name: /Zone charges for/ }).click();
     await page.getByRole('dialog').getByText('Ford Fiesta').click();
     await expect(choice(page, 'Petrol (E10)')).toBeChecked();
-    await expect.poll(nearest).toContain('£18 zone charge');
+    await expect.poll(nearest).toContain('£18 estimate');
 
     await phone.setClock(Date.parse('2027-01-12T18:30:00Z'));
-    await expect.poll(nearest).not.toContain('zone charge');
+    await expect.poll(nearest).not.toContain('estimate');
   });
 
   for (const screen of ['Parking', 'Fuel']) {

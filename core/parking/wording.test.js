@@ -47,9 +47,16 @@ describe('the cost of driving to a place', () => {
   test('adds up the zones that charge this vehicle', () => {
     expect(costOfEntering(london, OLD_DIESEL, TUESDAY)).toMatchObject({
       outcome: 'charge',
-      headline: '£30.50 zone charge',
-      detail: 'Congestion Charge and ULEZ estimate',
+      verdict: '£30.50 estimate',
+      zoneNames: 'Congestion Charge and ULEZ',
     });
+  });
+
+  test('is an upper bound until the standard is confirmed', () => {
+    const unconfirmed = vehicle('car', 'diesel', '2012-05-01');
+    expect(costOfEntering(london, unconfirmed, TUESDAY).verdict).toBe(
+      'Up to £30.50 estimate',
+    );
   });
 
   test('is nothing for a clean car in the evening', () => {
@@ -60,6 +67,6 @@ describe('the cost of driving to a place', () => {
   test('is a warning where the vehicle is banned', () => {
     expect(
       costOfEntering([zone('edinburgh-lez')], OLD_DIESEL, TUESDAY),
-    ).toMatchObject({ outcome: 'ban', headline: 'Do not enter' });
+    ).toMatchObject({ outcome: 'ban', verdict: 'Do not enter' });
   });
 });

@@ -5,7 +5,7 @@ import { worstOutcome } from '../zones/seriousness.js';
 
 /**
  * What it means to drive to a place inside all of `zones` at `time`, as
- * `{ outcome, headline, detail }`, or null when it costs nothing.
+ * `{ outcome, zoneNames, verdict }`, or null when it costs nothing.
  */
 export function costOfEntering(zones, vehicle, time) {
   const assessed = zones.map(zone => ({
@@ -17,16 +17,13 @@ export function costOfEntering(zones, vehicle, time) {
 
   const worst = assessed.filter(each => each.outcome === outcome);
   const isUnconfirmed = worst.some(each => each.isUnconfirmed);
-  const names = listOf(worst.map(({ zone }) => zone.shortName));
-  if (outcome === 'ban') {
-    const headline = isUnconfirmed ? 'You may be banned' : 'Do not enter';
-    return { outcome, headline, detail: `inside ${names}` };
-  }
   const total = formatPence(worst.reduce((sum, each) => sum + each.pence, 0));
+  const verdicts = isUnconfirmed
+    ? { ban: 'You may be banned', charge: `Up to ${total} estimate` }
+    : { ban: 'Do not enter', charge: `${total} estimate` };
   return {
     outcome,
-    // On a car park, a bare price would be read as the price of parking.
-    headline: `${isUnconfirmed ? 'Up to ' : ''}${total} zone charge`,
-    detail: `${names} estimate`,
+    zoneNames: listOf(worst.map(({ zone }) => zone.shortName)),
+    verdict: verdicts[outcome],
   };
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatMoment } from '@zoneahead/core/format/dates';
 import { formatPumpPrice, mayBeOutOfDate } from '@zoneahead/core/fuel/prices';
+import { space } from '../../config/tokens';
 import Pill from '../common/Pill';
 import Words from '../common/Words';
 import Column from '../layout/Column';
@@ -28,7 +29,7 @@ export default function ForecourtCard({ where, ...card }) {
         isMotorway && { icon: 'highway', text: 'Motorway services' },
       ]}
     >
-      <Row wrap gap="xs" style={styles.age}>
+      <Row wrap gap={null} style={styles.age}>
         <Words muted kind="caption">
           Updated {formatMoment(pricedAt, card.now)}
         </Words>
@@ -44,6 +45,6 @@ export default function ForecourtCard({ where, ...card }) {
 
 const styles = StyleSheet.create({
   price: { alignItems: 'flex-end' },
-  age: { rowGap: 0 },
+  age: { columnGap: space.xs },
   badge: { alignSelf: 'flex-end' },
 });

@@ -23,17 +23,17 @@ function Detail({ icon, text, tone }) {
   );
 }
 
-function ZoneStrip({ outcome, headline, detail }) {
+function ZoneStrip({ outcome, zoneNames, verdict }) {
   const { tone, icon } = OUTCOME_LOOKS[outcome];
   const { soft, onSoft, ink } = usePalette()[tone];
   return (
     <Row gap="sm" style={[styles.strip, { backgroundColor: soft }]}>
-      <Glyph name={outcome === 'ban' ? icon : 'alert'} size={16} color={ink} />
-      <Words kind="detail" color={onSoft} style={styles.shrinking}>
-        <Words kind="detail" color={onSoft} style={styles.headline}>
-          {headline}
-        </Words>
-        {` · ${detail}`}
+      <Glyph name={icon} size={16} color={ink} />
+      <Words kind="detail" color={onSoft} style={styles.zoneNames}>
+        {zoneNames}
+      </Words>
+      <Words kind="detail" color={onSoft} style={styles.verdict}>
+        {verdict}
       </Words>
     </Row>
   );
@@ -81,7 +81,7 @@ export default function NearbyCard({
       </Row>
       {shown.length > 0 && (
         <Column gap="xs">
-          <Row wrap style={styles.details}>
+          <Row wrap gap={null} style={styles.details}>
             {shown.map(detail => (
               <Detail key={detail.icon} {...detail} />
             ))}
@@ -95,10 +95,11 @@ export default function NearbyCard({
 }
 
 const styles = StyleSheet.create({
-  details: { rowGap: space.xs },
+  details: { columnGap: space.md, rowGap: space.xs },
   detail: { maxWidth: '100%' },
   shrinking: { flexShrink: 1 },
-  headline: { fontWeight: '700' },
+  zoneNames: { flex: 1 },
+  verdict: { maxWidth: '60%', fontWeight: '700', textAlign: 'right' },
   strip: {
     margin: -space.lg,
     marginTop: 0,

@@ -1,5 +1,5 @@
-import { formatPumpPrice, priceSpread } from '@zoneahead/core/fuel/prices';
 import { capitalise } from '@zoneahead/core/format/words';
+import { formatPumpPrice, priceSpread } from '@zoneahead/core/fuel/prices';
 import { radius, space } from '../../config/tokens';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Words from '../common/Words';
@@ -9,32 +9,37 @@ import Row from '../layout/Row';
 /** What a litre costs around here, to judge any one price by. */
 export default function PriceSpread({ places }) {
   const styles = useSheet();
-  const { good, onHero, onHeroMuted } = usePalette();
+  const { good } = usePalette();
   return (
-    <Row wrap style={styles.panel}>
-      {Object.entries(priceSpread(places)).map(([name, price]) => (
-        <Column accessible key={name} gap={null}>
-          <Words centred kind="caption" color={onHeroMuted}>
-            {capitalise(name)}
-          </Words>
-          <Words
-            centred
-            kind="heading"
-            color={name === 'lowest' ? good.solid : onHero}
+    <Row wrap gap="sm">
+      {Object.entries(priceSpread(places)).map(([name, price]) => {
+        const color = name === 'lowest' ? good.onSoft : undefined;
+        return (
+          <Column
+            accessible
+            key={name}
+            gap={null}
+            style={[styles.figure, styles[name]]}
           >
-            {formatPumpPrice(price)}
-          </Words>
-        </Column>
-      ))}
+            <Words centred muted kind="caption" color={color}>
+              {capitalise(name)}
+            </Words>
+            <Words centred kind="largeTitle" color={color}>
+              {formatPumpPrice(price)}
+            </Words>
+          </Column>
+        );
+      })}
     </Row>
   );
 }
 
 const useSheet = themedSheet(palette => ({
-  panel: {
-    justifyContent: 'space-around',
-    padding: space.md,
-    borderRadius: radius.lg,
-    backgroundColor: palette.hero,
+  figure: {
+    flexGrow: 1,
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: palette.card,
   },
+  lowest: { backgroundColor: palette.good.soft },
 }));
