@@ -11,6 +11,7 @@ import {
 } from './tracking/zoneRecord.js';
 
 const SILENCE_S = 20;
+const SHORTLIST_EVERY_M = 1000;
 // A smaller step back is the phone correcting its clock, and fixes soon catch up.
 const CLOCK_SET_BACK_MS = 2 * SECOND_MS;
 
@@ -27,10 +28,13 @@ export function createZoneTracker(index, saved) {
   let track;
   let watches;
   let gauges;
+  let shortlist;
+  let shortlistUntilM;
   startMeasuring();
 
   function startMeasuring() {
     track = createCarTrack();
+    shortlistUntilM = 0;
     watches = index.areas.map(({ zoneIds, boundary }) => ({
       zoneIds,
       gauge: createZoneGauge(boundary),
@@ -75,6 +79,13 @@ export function createZoneTracker(index, saved) {
     }
   }
 
+  function drawUpShortlist(car) {
+    shortlistUntilM = car.odometerM + SHORTLIST_EVERY_M;
+    shortlist = watches.filter(({ gauge }) =>
+      gauge.mayMatterBy(shortlistUntilM),
+    );
+  }
+
   function onFix(fix, { alertDistanceM, now }) {
     readClock(now);
     const events = [];
@@ -85,8 +96,10 @@ export function createZoneTracker(index, saved) {
     lastFixAt = fix.time;
     if (car.hasMoved) lastMovedAt = fix.time;
 
+    if (car.odometerM >= shortlistUntilM) drawUpShortlist(car);
+    if (shortlist.length === 0) return events;
     const reachM = warningReachM(car, alertDistanceM);
-    for (const { zoneIds, gauge } of watches) {
+    for (const { zoneIds, gauge } of shortlist) {
       if (!gauge.measure(car, alertDistanceM, reachM)) continue;
       for (const zoneId of zoneIds) {
         report(zoneId, afterReading(recordOf(zoneId), gauge, car, now), events);

@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { lengthOf } from './distance.js';
 import { createEdgeTree } from './edgeTree.js';
 
 /**
@@ -17,7 +18,7 @@ export function createBoundary({ type, coordinates }) {
   function metresToBox({ lat, lng }) {
     const eastM = Math.max(west - lng, 0, lng - east) * kx;
     const northM = Math.max(south - lat, 0, lat - north) * ky;
-    return Math.sqrt(eastM * eastM + northM * northM);
+    return lengthOf(eastM, northM);
   }
 
   const missesBox = (from, to) =>

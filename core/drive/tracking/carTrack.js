@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { lengthOf } from '../../geometry/distance.js';
 import { SECOND_MS } from '../../time/units.js';
 import { hasHeading, hasSpeed } from './fixes.js';
 import { createLeaps, isDrivableGap, smallestLeapM } from './leaps.js';
@@ -60,7 +61,7 @@ export function createCarTrack() {
     car.gapS = gapS;
     car.stepEastM = (fix.lng - from.lng) * ruler.kx;
     car.stepNorthM = (fix.lat - from.lat) * ruler.ky;
-    car.stepM = Math.hypot(car.stepEastM, car.stepNorthM);
+    car.stepM = lengthOf(car.stepEastM, car.stepNorthM);
     car.odometerM += car.stepM;
   }
 
@@ -77,7 +78,7 @@ export function createCarTrack() {
   function setVelocity(eastMps, northMps, slowestMps) {
     car.eastMps = eastMps;
     car.northMps = northMps;
-    car.speedMps = Math.hypot(eastMps, northMps);
+    car.speedMps = lengthOf(eastMps, northMps);
     car.isDriving = car.speedMps >= slowestMps;
   }
 
@@ -107,7 +108,7 @@ export function createCarTrack() {
     const isReported = takeReportedVelocity(fix);
     const oddEastM = stepEastM - (gapS * (eastMps + car.eastMps)) / 2;
     const oddNorthM = stepNorthM - (gapS * (northMps + car.northMps)) / 2;
-    const oddM = Math.hypot(oddEastM, oddNorthM);
+    const oddM = lengthOf(oddEastM, oddNorthM);
     const leastM = smallestLeapM(car.usualErrorM);
 
     car.leapM = 0;
@@ -130,7 +131,7 @@ export function createCarTrack() {
 
   // Two like steps are real travel, whatever speed the phone reports.
   const repeatsLastStep = withinM =>
-    Math.hypot(
+    lengthOf(
       car.stepEastM - lastStepEastMps * car.gapS,
       car.stepNorthM - lastStepNorthMps * car.gapS,
     ) < withinM;

@@ -1,6 +1,7 @@
 // A leap is the part of a step between fixes that the car's motion does not
 // explain. Most are signals bouncing off buildings, and are soon undone. Until
 // one is undone or has lasted, the car's position is in doubt by its size.
+import { lengthOf } from '../../geometry/distance.js';
 import { SECOND_MS } from '../../time/units.js';
 
 export const REFLECTION_M = 250;
@@ -29,13 +30,13 @@ export function createLeaps() {
   let firstSettlesAt = null;
 
   const netM = () =>
-    Math.hypot(
+    lengthOf(
       open.reduce((sum, leap) => sum + leap.eastM, 0),
       open.reduce((sum, leap) => sum + leap.northM, 0),
     );
 
   function add(car, eastM, northM) {
-    const sizeM = Math.hypot(eastM, northM);
+    const sizeM = lengthOf(eastM, northM);
     const isUnbroken = car.gapS <= UNBROKEN_S;
     const reachM =
       isUnbroken && car.isDriving ? REFLECTION_M : strayReachM(car.errorM);

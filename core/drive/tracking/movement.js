@@ -1,3 +1,4 @@
+import { lengthOf } from '../../geometry/distance.js';
 import { MINUTE_MS } from '../../time/units.js';
 import { hasSpeed } from './fixes.js';
 import { isOpenSky, REFLECTION_M } from './leaps.js';
@@ -23,7 +24,7 @@ export function createMovement() {
     if (burstM >= PULL_AWAY_M || (car.hasMoved && car.isDriving)) {
       return car.speedMps * car.gapS;
     }
-    const awayM = Math.hypot(eastM, northM);
+    const awayM = lengthOf(eastM, northM);
     const driftM = widestDriftM(car.errorM) + Math.max(strayM, car.doubtM);
     return awayM > driftM ? awayM : null;
   }

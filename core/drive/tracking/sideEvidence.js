@@ -7,7 +7,7 @@ import { REFLECTION_M, REFLECTION_MS } from './leaps.js';
 // A boundary road's carriageway can lie several metres inside the official line.
 const sureDepthM = errorM => 10 + 1.8 * errorM;
 const likelyDepthM = errorM => 4 + errorM;
-const leaningOutM = errorM => Math.max(3, errorM / 2);
+const leaningOutM = errorM => Math.max(4, 0.7 * errorM);
 
 const LIKELY_RUN_M = 90;
 const LONGEST_STRIDE_M = 45;
@@ -62,6 +62,7 @@ export function createSideEvidence(boundary) {
     if (clearSince !== null) return null;
     gather(car);
     if (likelyRunM >= LIKELY_RUN_M || leanM > likelyDepthM(car.errorM)) {
+      leanM = Math.max(leanM, 0);
       return 'perhaps';
     }
     return leanM < -leaningOutM(car.errorM) && depthM < 0 ? 'outside' : null;

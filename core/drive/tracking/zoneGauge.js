@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../time/units.js';
-import { REFLECTION_M } from './leaps.js';
+import { isOpenSky, REFLECTION_M } from './leaps.js';
 import { isHeadingIn, mayHaveCrossedBlind } from './probes.js';
 import { createSideEvidence } from './sideEvidence.js';
 
@@ -8,6 +8,10 @@ const EARLIEST_WARNING_M = 2000;
 // Out of range by more than any stray fix could undo.
 const AWAY_MARGIN_M = REFLECTION_M + 50;
 const NEAR_MARGIN_M = 50;
+// A car is making for a zone if its course is at most this much the longer way in.
+const SLANT_M = 200;
+// Among buildings the signal can drop out just as a warning falls due.
+const DROPOUT_S = 5;
 // The car's and the zone's flat maps differ in scale, the more when far apart.
 const SCALE_SAFETY = 0.75;
 // A longer gap was spent parked out of signal, and the car crossed at its end.
@@ -19,7 +23,8 @@ const allowanceM = car => Math.min(1.5 * car.usualErrorM, 30);
 /** How far off a zone can earn a warning, allowing for the wait for the next fix. */
 export function warningReachM(car, alertDistanceM) {
   const noticeM = Math.max(alertDistanceM, car.speedMps * NOTICE_S);
-  const waitM = car.speedMps * Math.min(car.usualGapS, NOTICE_S);
+  const waitS = car.usualGapS + (isOpenSky(car.usualErrorM) ? 0 : DROPOUT_S);
+  const waitM = car.speedMps * Math.min(waitS, NOTICE_S);
   return Math.min(noticeM + waitM, EARLIEST_WARNING_M);
 }
 
@@ -73,10 +78,11 @@ export function createZoneGauge(boundary) {
     nearWithinM = Math.max(alertDistanceM, distanceM) + NEAR_MARGIN_M;
   }
 
+  const mattersWithinM = reachM => AWAY_MARGIN_M + (isInside ? 0 : reachM);
+
   /** Gives false, without measuring, while the car is too far from the edge to matter. */
   function measure(car, alertDistanceM, reachM) {
-    const mattersWithinM = isInside ? AWAY_MARGIN_M : reachM + AWAY_MARGIN_M;
-    if (car.odometerM + mattersWithinM < settledUntilM) return false;
+    if (car.odometerM + mattersWithinM(reachM) < settledUntilM) return false;
 
     reading.awayBeyondM = reachM + AWAY_MARGIN_M;
     const wasInside = isInside;
@@ -99,7 +105,10 @@ export function createZoneGauge(boundary) {
     reading,
     measure,
     endsInDoubt: evidence.endsInDoubt,
-    isHeadingIn: car =>
-      edge !== null && isHeadingIn(boundary, car, edge, nearWithinM),
+    mayMatterBy: odometerM =>
+      odometerM + mattersWithinM(EARLIEST_WARNING_M) >= settledUntilM,
+    isMakingForZone: car =>
+      edge !== null &&
+      isHeadingIn(boundary, car, edge, edge.distanceM + SLANT_M),
   };
 }

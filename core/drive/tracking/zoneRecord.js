@@ -96,7 +96,7 @@ function isComingBack({ farthestM, hasParked }, gauge, car) {
   const hasTurnedBack =
     farthestM - gauge.reading.distanceM - car.doubtM >= TURNED_BACK_M;
   return car.isDriving
-    ? (hasTurnedBack || hasParked) && gauge.isHeadingIn(car)
+    ? (hasTurnedBack || hasParked) && gauge.isMakingForZone(car)
     : hasTurnedBack;
 }
 
