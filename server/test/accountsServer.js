@@ -6,8 +6,11 @@ import { useTestServer } from './testServer.js';
 export const newAddress = () => `${randomUUID()}@example.com`;
 
 /** The test server with an inbox, and the steps that account tests share. */
-export function useAccountsServer(options) {
-  const server = useTestServer({ standIns: { mail: startMail }, ...options });
+export function useAccountsServer({ standIns, ...options } = {}) {
+  const server = useTestServer({
+    standIns: { mail: startMail, ...standIns },
+    ...options,
+  });
   const post = (path, body) => server.anonymous().post(path).send(body);
 
   async function lettersTo(email) {

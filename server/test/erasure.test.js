@@ -1,67 +1,36 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { DAY_MS } from '@zoneahead/core/time/units';
-import { OLD_DIESEL } from '../../dev/samples/vehicles.js';
+import { startDvsa } from '../../dev/standIns/dvsa/startDvsa.js';
 import { ErasureService } from '../src/accounts/erasure.service.js';
 import { Jobs } from '../src/platform/jobs.js';
 import { newAddress, useAccountsServer } from './accountsServer.js';
+import { signUpBusyDriver } from './busyDriver.js';
+import { driverTables, rowsHolding } from './traces.js';
 
-const { server, post, askFor } = useAccountsServer();
+const { server, post, askFor } = useAccountsServer({
+  standIns: { dvsa: startDvsa },
+});
 
-/** Each table, in any schema, with a row that holds one of `traces`. */
-async function tablesHolding(traces) {
-  const tables = await server.database.rows(
-    `SELECT oid::regclass::text AS name FROM pg_class
-     WHERE relkind IN ('r', 'p') AND NOT relispartition AND relnamespace
-       NOT IN ('pg_catalog'::regnamespace, 'information_schema'::regnamespace)`,
-  );
-  const holding = [];
-  for (const { name } of tables) {
-    const found = await server.database.row(
-      `SELECT 1 FROM ${name} AS each_row WHERE each_row::text LIKE ANY($1)`,
-      [traces.map(trace => `%${trace}%`)],
-    );
-    if (found) holding.push(name);
-  }
-  return holding;
-}
+const tablesHolding = async traces =>
+  Object.keys(await rowsHolding(server.database, traces));
 
 const limitKeyOf = caller =>
   createHash('sha256').update(caller).digest('base64url');
 
 test('deleting an account leaves no trace in any table', async () => {
-  const referrer = await server.signUp();
-  const { user, api, password, refreshToken } = await server.signUp({
-    referralCode: referrer.user.referralCode,
-  });
+  const leaver = await signUpBusyDriver(server);
+  const { user, api, password, refreshToken } = leaver;
   const friend = await server.signUp({ referralCode: user.referralCode });
-  const vehicleId = randomUUID();
-  await api
-    .post('/vehicles')
-    .set('Idempotency-Key', randomUUID())
-    .send({ ...OLD_DIESEL, id: vehicleId, insuranceExpiry: '2027-06-01' })
-    .expect(201);
   await askFor('sign-in', user.email);
   await server.app
     .get(Jobs)
     .send('erase-expired-sign-ins', { userId: user.id }, { startAfter: 3600 });
 
-  const callers = [user.id, user.email];
-  const traces = [
-    ...callers,
-    ...callers.map(limitKeyOf),
-    user.referralCode,
-    vehicleId,
-  ];
+  const traces = [...leaver.traces, ...[user.id, user.email].map(limitKeyOf)];
   await api.post('/me/delete').send({ currentPassword: 'a guess' }).expect(403);
   expect(await tablesHolding(traces)).toEqual(
     expect.arrayContaining([
-      'users',
-      'sessions',
-      'email_proofs',
-      'referrals',
-      'applied_writes',
-      'vehicles',
-      'reminders',
+      ...(await driverTables(server.database)),
       'rate_limits',
       'pgboss.job',
     ]),
