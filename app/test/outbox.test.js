@@ -35,9 +35,13 @@ function createLedger() {
 let app;
 afterEach(() => app.kill());
 
-test.each([1, 2, 3])(
-  '1,000 writes arrive once and in order through drops and restarts (seed %i)',
-  async seed => {
+test.each([
+  { seed: 1, signal: 'patchy' },
+  { seed: 2, signal: 'patchy' },
+  { seed: 3, signal: 'no' },
+])(
+  '1,000 writes made with $signal signal arrive once and in order through drops and restarts (seed $seed)',
+  async ({ seed, signal }) => {
     const dice = xoroshiro128plus(seed);
     const roll = sides => unsafeUniformIntDistribution(1, sides, dice);
     const ledger = createLedger();
@@ -61,7 +65,8 @@ test.each([1, 2, 3])(
     await app.signIn();
     const numbers = Array.from({ length: 1000 }, (_, number) => number);
     for (const number of numbers) {
-      if (roll(20) === 1) app.phone.setOnline(roll(2) === 1);
+      if (signal === 'no') app.phone.setOnline(false);
+      else if (roll(20) === 1) app.phone.setOnline(roll(2) === 1);
       await app.dispatch(note(number));
       await perhapsRestart();
     }

@@ -1,0 +1,149 @@
+import { OLD_DIESEL } from '../../dev/samples/vehicles';
+import { addToGarage } from '../src/store/slices/garage';
+import {
+  askInOnboarding,
+  selectOnboardingStep,
+} from '../src/store/slices/onboarding';
+import {
+  changeProfile,
+  confirmEmail,
+  selectProfile,
+} from '../src/store/slices/profile';
+import {
+  deleteAccount,
+  selectSession,
+  signOut,
+} from '../src/store/slices/session';
+import { launchApp, settle } from './testRuntime';
+
+const DELETED = { status: 401, data: { code: 'account-deleted' } };
+
+let app;
+let answers;
+afterEach(() => app.kill());
+
+/** Signs in to a server that gives `answers['method /url']`, or no answer. */
+async function signIn(options) {
+  answers = {};
+  app = await launchApp({
+    serve: request => answers[`${request.method} ${request.url}`]?.(request),
+    ...options,
+  });
+  await app.signIn('first');
+}
+
+const profile = () => selectProfile(app.getState());
+
+async function resume() {
+  app.phone.setActive(true);
+  await settle();
+}
+
+describe('the profile', () => {
+  beforeEach(() => signIn());
+
+  test('shows an unsent change over what the server says', async () => {
+    const renamed = { ...profile(), name: 'Renamed Elsewhere' };
+    await app.dispatch(changeProfile({ alertDistanceM: 900 }));
+    answers['get /me'] = () => ({ data: renamed });
+    await resume();
+    expect(profile()).toEqual({ ...renamed, alertDistanceM: 900 });
+  });
+
+  test('drops a change that the server refuses', async () => {
+    answers['patch /me'] = () => ({ status: 400, data: { code: 'invalid' } });
+    await expect(
+      app.dispatch(changeProfile({ alertDistanceM: 1 })),
+    ).rejects.toMatchObject({ kind: 'refused' });
+    expect(profile().alertDistanceM).toBe(500);
+  });
+
+  test('is not set back by a slow refresh', async () => {
+    const before = profile();
+    let answerRefresh;
+    answers['get /me'] = () =>
+      new Promise(resolve => (answerRefresh = resolve));
+    answers['post /me/email/confirm'] = () => ({
+      data: { ...before, email: 'new@example.com' },
+    });
+    await resume();
+    await app.dispatch(confirmEmail({ token: 'from-the-link' }));
+    answerRefresh({ data: before });
+    await settle();
+    expect(profile().email).toBe('new@example.com');
+  });
+
+  test("gains the Notifier's push token, once", async () => {
+    let stored = profile();
+    answers['get /me'] = () => ({ data: stored });
+    answers['patch /me'] = jest.fn(({ data }) => {
+      stored = { ...stored, ...data };
+      return { data };
+    });
+    await resume();
+    app.device.notifier.registerToken = async () => 'this-phone';
+    await resume();
+    await resume();
+    expect(profile().pushToken).toBe('this-phone');
+    expect(answers['patch /me']).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a deleted account', () => {
+  const diskText = () => JSON.stringify([...app.disk]);
+
+  beforeEach(async () => {
+    await signIn();
+    await app.dispatch(signOut());
+    await app.signIn('leaver');
+    await app.dispatch(
+      addToGarage({ ...OLD_DIESEL, insuranceExpiry: '2027-06-01' }),
+    );
+    await settle();
+    expect(app.phone.state().scheduled).not.toEqual([]);
+  });
+
+  async function expectErased() {
+    await settle();
+    expect(selectSession(app.getState()).status).toBe('signed-out');
+    expect(app.phone.state().scheduled).toEqual([]);
+    expect(diskText()).not.toMatch(/leaver|LD12DSL|2027-06-01/);
+    expect(diskText()).toContain('first@example.com');
+  }
+
+  test("leaves the phone, and takes no other driver's data", async () => {
+    answers['post /me/delete'] = () => ({ status: 204 });
+    await app.dispatch(deleteAccount({}));
+    await expectErased();
+  });
+
+  test('leaves the phone at its next sync, if the reply was lost', async () => {
+    await expect(app.dispatch(deleteAccount({}))).rejects.toMatchObject({
+      kind: 'offline',
+    });
+    expect(diskText()).toContain('LD12DSL');
+    answers['get /me'] = answers['post /auth/refresh'] = () => DELETED;
+    await resume();
+    await expectErased();
+  });
+});
+
+describe('a permission step', () => {
+  const step = () => selectOnboardingStep(app.getState());
+
+  test('ends when a first refusal leaves the permission undecided', async () => {
+    const undecided = { location: 'undecided', notifications: 'undecided' };
+    await signIn({ permissions: undecided });
+    app.phone.update({ answers: undecided });
+    expect(step()).toBe('location');
+    await app.dispatch(askInOnboarding('location'));
+    expect(step()).toBe('notifications');
+  });
+
+  test('does not come back when "allow once" lapses', async () => {
+    await signIn();
+    app.phone.setPermission('location', 'undecided');
+    await settle();
+    expect(step()).toBeUndefined();
+  });
+});
