@@ -1,6 +1,6 @@
 import { OLD_DIESEL } from '../dev/samples/vehicles.js';
 import { expect, test } from './support/fixtures.js';
-import { choose } from './support/garageSteps.js';
+import { choose, shown } from './support/garageSteps.js';
 import { inspectScreen } from './support/inspectScreen.js';
 import { button, openTab } from './support/steps.js';
 import {
@@ -63,6 +63,23 @@ test('Start drive saves the chosen route', async ({ page, phone, driver }) => {
   expect(JSON.stringify((await phone.state()).shown)).not.toContain(
     'Time to leave',
   );
+});
+
+test('starting an evening trip in the morning warns of the higher price', async ({
+  page,
+  driver,
+}) => {
+  await openPlan({ page, driver }, OLD_DIESEL);
+  await leaveAt(page, '2027-01-12', '20:00');
+  await priceTrip(page, null, 'Brixton');
+  await expect(total(page)).toHaveText('£12.50');
+  await button(page, 'Start drive').click();
+  await expect(
+    shown(page, 'Leave now, and the estimate would be £30.50'),
+  ).toBeVisible();
+  await inspectScreen(page, 'trip-leave-now');
+  await button(page, 'Start anyway').click();
+  await expect(button(page, 'End drive')).toBeVisible();
 });
 
 test('a trip is saved and cancelled offline, and can be planned again', async ({

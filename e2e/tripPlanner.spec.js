@@ -119,7 +119,7 @@ test('each failure has its own message, and the form keeps its values', async ({
   await button(page, 'Try again').click();
   await inspectScreen(page, 'plan-offline');
   await phone.setOnline(true);
-  await priceTrip(page);
+  await button(page, 'Try again').click();
   await expect(shown(page, /Thu 14 Jan.*11:30/)).toBeVisible();
   await expect(total(page)).toHaveText('£30.50');
 });

@@ -50,7 +50,10 @@ const publishedZip = () =>
   new JSZip()
     .file('Data/SP40.csv', OXFORD_TILE)
     .file('Data/SS68.csv', WELSH_TILE)
-    .file('Doc/OS_Open_Names_Header.csv', 'ID,NAMES_URI,NAME1')
+    .file(
+      'Doc/OS_Open_Names_Header.csv',
+      'ID,NAME1,LOCAL_TYPE,GEOMETRY_X,GEOMETRY_Y',
+    )
     .file('Doc/licence.txt', 'Open Government Licence')
     .generateAsync({ type: 'nodebuffer' });
 
@@ -97,6 +100,10 @@ test('a folder gives the same places as its zip', async () => {
 test.each([
   ['a byte-order mark', `\ufeff${OXFORD_TILE.replaceAll('\n', '\r\n')}`],
   ['a title and empty rows', `OS Open Names\n\n${OXFORD_TILE}\n,,,\n`],
+  [
+    'thousands separators',
+    OXFORD_TILE.replace(/,(451|206)([\d.]+)/g, ',"$1,$2"'),
+  ],
   ['decimal commas', OXFORD_TILE.replaceAll(',', ';').replaceAll('.', ',')],
 ])('a tile with %s reads the same', async (_, tile) => {
   expect(await read(await save('variant.csv', tile))).toEqual(
@@ -114,6 +121,7 @@ test('a header gives the order of the columns', async () => {
 test.each([
   ['', 'holds no OS Open Names places'],
   ['name,lat,lng\nOxford,51.7,-1.2', 'holds no OS Open Names places'],
+  ['ID,NAME1\n1,Oxford', 'the header has no LOCAL_TYPE column'],
   [`${WELSH_TILE}\nid,,Cut off`, 'bad.csv: line 2 is not a row'],
   [WELSH_TILE.replace(',265500', ',-3.94'), 'line 1 needs'],
 ])('a bad file (%#) is explained and changes nothing', async (tile, reason) => {

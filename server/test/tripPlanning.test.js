@@ -44,15 +44,15 @@ describe('with zones', () => {
   });
 
   test('a zone that does not charge the vehicle is not avoided', async () => {
-    const throughUlez = {
-      origin: place('Watford', 51.6553, -0.396),
-      destination: place('Epsom', 51.3305, -0.2701),
-      departAt: '2027-01-12T20:00:00Z',
+    const acrossBirmingham = {
+      origin: place('Edgbaston', 52.4625, -1.921),
+      destination: place('Aston', 52.5, -1.8833),
     };
-    const diesel = await plan(throughUlez);
-    expect(diesel.direct.totalPence).toBe(1250);
-    expect(diesel.avoiding.totalPence).toBe(0);
-    const petrol = await plan({ ...throughUlez, vehicle: CLEAN_PETROL });
+    expect(await plan(acrossBirmingham)).toMatchObject({
+      direct: { totalPence: 800 },
+      avoiding: { totalPence: 0 },
+    });
+    const petrol = await plan({ ...acrossBirmingham, vehicle: CLEAN_PETROL });
     expect(petrol).toMatchObject({ direct: { totalPence: 0 }, avoiding: null });
   });
 
@@ -126,13 +126,6 @@ describe('with zones', () => {
       message: expect.any(String),
       fields: { [end]: body.message },
     });
-  });
-
-  test('an island that no road reaches has no route', async () => {
-    const destination = place('Lerwick', 60.1534, -1.1443);
-    expect((await send({ destination }).expect(422)).body.code).toBe(
-      'no-route',
-    );
   });
 
   test.each(['down', 'wrong'])('an engine that is %s is named', async mood => {

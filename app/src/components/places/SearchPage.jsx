@@ -1,17 +1,21 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { LONGEST_SEARCH } from '@zoneahead/core/schemas/place';
-import { radius, space } from '../../config/tokens';
+import { radius, size, space } from '../../config/tokens';
 import { useFootRoom } from '../../hooks/useFootRoom';
+import Glyph from '../common/Glyph';
 
 const LABEL = 'Town, street, station or postcode';
+
+const Cross = ({ color }) => <Glyph name="close" color={color} />;
 
 /** The search box, with whatever it finds scrolling beneath it. */
 export default function SearchPage({ text, onChangeText, children }) {
   const footRoom = { paddingBottom: useFootRoom() };
   const clearButton = (
     <TextInput.Icon
-      icon="close"
+      icon={Cross}
+      style={styles.clear}
       accessibilityLabel="Clear search"
       onPress={() => onChangeText('')}
     />
@@ -46,6 +50,7 @@ export default function SearchPage({ text, onChangeText, children }) {
 
 const styles = StyleSheet.create({
   box: { marginHorizontal: space.lg, marginBottom: space.xs },
+  clear: { width: size.touch, height: size.touch },
   outline: { borderRadius: radius.md },
   content: { gap: space.xl, padding: space.lg, paddingTop: space.md },
 });

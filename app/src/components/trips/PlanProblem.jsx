@@ -1,7 +1,5 @@
 import { useIsOnline } from '../../hooks/useSyncStatus';
-import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
-import Row from '../layout/Row';
 
 const OFFLINE = {
   tone: 'neutral',
@@ -17,7 +15,7 @@ const TITLES = {
 };
 
 /** Why a trip cannot be planned, when no single field is to blame. */
-export default function PlanProblem({ fault, onRetry }) {
+export default function PlanProblem({ fault }) {
   const isOffline = !useIsOnline() || fault?.kind === 'offline';
   if (!fault && !isOffline) return null;
   const wording = isOffline
@@ -27,18 +25,5 @@ export default function PlanProblem({ fault, onRetry }) {
         title: TITLES[fault.code] ?? "That didn't work",
         message: fault.message,
       };
-  return (
-    <Notice {...wording}>
-      {onRetry && (isOffline || fault.isNetwork) && (
-        <Row>
-          <ActionButton
-            label="Try again"
-            icon="refresh"
-            scale="small"
-            onPress={onRetry}
-          />
-        </Row>
-      )}
-    </Notice>
-  );
+  return <Notice {...wording} />;
 }

@@ -1,11 +1,14 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatPence } from '@zoneahead/core/format/amounts';
 import { decodeRoute } from '@zoneahead/core/geometry/routeLine';
+import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
 import { brand } from '../../config/palettes';
 import { radius } from '../../config/tokens';
 import { useDevice } from '../../hooks/useDevice';
 import { usePalette } from '../../hooks/usePalette';
 import { useZoneAreas } from '../../hooks/useZoneAreas';
+import MapTag from '../nearby/MapTag';
 import PlacePin from '../places/PlacePin';
 
 const FIRST_ZOOM = 11;
@@ -32,6 +35,24 @@ const endMarkers = points => [
   },
 ];
 
+/** A route's price, pinned midway along the part that its rival does not share. */
+function priceTag(route, points, rivalPoints, isChosen) {
+  const keyOf = ({ lat, lng }) => `${lat},${lng}`;
+  const shared = new Set(rivalPoints.map(keyOf));
+  const own = points.filter(point => !shared.has(keyOf(point)));
+  const text = route.prohibited.length
+    ? 'Banned'
+    : formatPence(route.totalPence) + (hasUnpricedFees(route) ? '+' : '');
+  return {
+    ...(own[Math.floor(own.length / 2)] ?? points[0]),
+    id: `${isChosen ? 'chosen' : 'other'}/${text}`,
+    label: `${isChosen ? 'This' : 'Other'} route: ${text}`,
+    anchor: 'bottom',
+    zIndex: isChosen ? 2 : 1,
+    view: <MapTag text={text} isChosen={isChosen} />,
+  };
+}
+
 /** The trip's route over its zones, with `otherRoute` dashed beneath it. */
 export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
   const { MapCanvas } = useDevice();
@@ -53,7 +74,6 @@ export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
   const drawing = useMemo(
     () => ({
       fitTo: [...points, ...otherPoints],
-      markers: endMarkers(points),
       lines: [
         {
           id: 'other',
@@ -68,6 +88,18 @@ export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
     }),
     [points, otherPoints, palette],
   );
+  const markers = useMemo(
+    () =>
+      endMarkers(points).concat(
+        otherRoute
+          ? [
+              priceTag(otherRoute, otherPoints, points, false),
+              priceTag(trip, points, otherPoints, true),
+            ]
+          : [],
+      ),
+    [trip, otherRoute, points, otherPoints],
+  );
 
   return (
     <MapCanvas
@@ -75,6 +107,7 @@ export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
       initialCamera={{ ...points[0], zoom: FIRST_ZOOM }}
       padding={PADDING}
       areas={areas}
+      markers={markers}
       onCameraChange={camera => setZoom(camera.zoom)}
       {...drawing}
       {...canvas}

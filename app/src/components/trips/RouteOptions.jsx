@@ -1,7 +1,6 @@
 import { formatDuration, formatPence } from '@zoneahead/core/format/amounts';
 import { capitalise, listOf } from '@zoneahead/core/format/words';
 import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
-import { durationOf } from '@zoneahead/core/trips/timedRoute';
 import { space } from '../../config/tokens';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
@@ -11,18 +10,20 @@ import Words from '../common/Words';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
-import { describeGain, describeLength, nameFees } from './tripWording';
-
-const NOTICEABLE_S = 30;
+import {
+  describeGain,
+  describeLength,
+  minutesOf,
+  nameFees,
+} from './tripWording';
 
 function describeTradeOff(avoiding, direct) {
-  const addedS = durationOf(avoiding) - durationOf(direct);
+  const added = minutesOf(avoiding) - minutesOf(direct);
   const fees =
     hasUnpricedFees(avoiding) && !direct.prohibited.length
       ? ` before ${nameFees(avoiding)}`
       : '';
-  const time =
-    addedS < NOTICEABLE_S ? 'no slower' : `+${formatDuration(addedS)}`;
+  const time = added > 0 ? `+${formatDuration(added * 60)}` : 'no slower';
   return `${capitalise(describeGain(avoiding, direct))}${fees}, ${time}`;
 }
 

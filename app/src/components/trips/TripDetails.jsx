@@ -15,13 +15,15 @@ import ZoneTimeline from './ZoneTimeline';
 
 /**
  * All that is known of a priced trip. `onChange` is given a new `departAt` or
- * `vehicleId`, and children go beneath the overview.
+ * `vehicleId`. `routeOptions` go beneath the overview, and children after any
+ * advice.
  */
 export default function TripDetails({
   trip,
   otherRoute,
   isChanging,
   onChange,
+  routeOptions,
   children,
 }) {
   const navigation = useNavigation();
@@ -41,7 +43,7 @@ export default function TripDetails({
             <BanWarning key={hit.zoneId} hit={hit} vehicle={vehicle} />
           ))}
         <TripOverview trip={trip} vehicle={vehicle} />
-        {children}
+        {routeOptions}
         {trip.status === 'planned' && (
           <DepartureAdvice
             trip={trip}
@@ -50,6 +52,7 @@ export default function TripDetails({
             onChoose={departAt => onChange({ departAt })}
           />
         )}
+        {children}
       </Column>
       <ZoneTimeline trip={trip} hits={hits} vehicle={vehicle} />
       {trip.status !== 'cancelled' && (

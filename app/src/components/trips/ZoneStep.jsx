@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { countOf, formatPence } from '@zoneahead/core/format/amounts';
 import { describeHours } from '@zoneahead/core/zones/hoursWording';
 import { ZONE_TYPE_NAMES } from '@zoneahead/core/zones/zoneDefaults';
-import { size, space } from '../../config/tokens';
+import { size } from '../../config/tokens';
 import { usePalette } from '../../hooks/usePalette';
 import ActionButton from '../common/ActionButton';
 import Pill from '../common/Pill';
@@ -10,7 +10,6 @@ import Tappable from '../common/Tappable';
 import TimelineStep from '../common/TimelineStep';
 import Words from '../common/Words';
 import ZoneRoundel from '../common/ZoneRoundel';
-import Column from '../layout/Column';
 import Row from '../layout/Row';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
 import { clockOnTrip } from './tripWording';
@@ -47,18 +46,20 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
       marker={<ZoneRoundel type={zone.type} />}
     >
       <Tappable onPress={onOpen} style={styles.head}>
-        <Column fill gap={null}>
-          <Words kind="rowTitle">{zone.name}</Words>
-          <Words muted kind="detail">
-            {ZONE_TYPE_NAMES[zone.type]} · {arrival}
+        <Row gap="sm">
+          <Words kind="rowTitle" style={styles.name}>
+            {zone.name}
           </Words>
-        </Column>
-        <Words
-          kind="title"
-          muted={!isCostly}
-          color={outcome === 'ban' ? palette.danger.ink : undefined}
-        >
-          {outcome === 'ban' ? 'Banned' : formatPence(hit.chargePence)}
+          <Words
+            kind="title"
+            muted={!isCostly}
+            color={outcome === 'ban' ? palette.danger.ink : undefined}
+          >
+            {outcome === 'ban' ? 'Banned' : formatPence(hit.chargePence)}
+          </Words>
+        </Row>
+        <Words muted kind="detail">
+          {ZONE_TYPE_NAMES[zone.type]} · {arrival}
         </Words>
       </Tappable>
       <Row wrap gap="xs">
@@ -90,5 +91,6 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', gap: space.sm, minHeight: size.touch },
+  head: { minHeight: size.touch },
+  name: { flex: 1 },
 });

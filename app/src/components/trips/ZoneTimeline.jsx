@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '@zoneahead/core/time/units';
-import { durationOf } from '@zoneahead/core/trips/timedRoute';
 import { isOpen } from '@zoneahead/core/trips/tripStatus';
 import IconTile from '../common/IconTile';
 import Panel from '../common/Panel';
@@ -10,7 +9,7 @@ import Words from '../common/Words';
 import Column from '../layout/Column';
 import Section from '../layout/Section';
 import ZoneSheet from '../zones/ZoneSheet';
-import { clockOnTrip } from './tripWording';
+import { clockOnTrip, minutesOf } from './tripWording';
 import ZoneStep from './ZoneStep';
 
 function PlainStep({ icon, tone, title, detail, isLast }) {
@@ -33,8 +32,7 @@ function PlainStep({ icon, tone, title, detail, isLast }) {
 export default function ZoneTimeline({ trip, hits, vehicle }) {
   const navigation = useNavigation();
   const [openZone, setOpenZone] = useState(null);
-  const arriveAt =
-    trip.departAt + Math.round(durationOf(trip) / 60) * MINUTE_MS;
+  const arriveAt = trip.departAt + minutesOf(trip) * MINUTE_MS;
   const checkVehicle = () =>
     navigation.navigate('VehicleEditor', { vehicleId: vehicle.id });
   return (

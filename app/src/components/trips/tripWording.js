@@ -17,6 +17,9 @@ import { durationOf } from '@zoneahead/core/trips/timedRoute';
 export const describeDeparture = (trip, now) =>
   capitalise(formatMoment(trip.departAt, now));
 
+/** Rounded once, so that arrivals and differences agree with the times shown. */
+export const minutesOf = trip => Math.round(durationOf(trip) / 60);
+
 export const describeLength = trip =>
   `${formatDuration(durationOf(trip))} · ${formatMiles(trip.distanceM)}`;
 

@@ -60,17 +60,19 @@ export default function FreshPlan({ plan }) {
         otherRoute={other}
         isChanging={planning.isBusy}
         onChange={planAgain}
+        routeOptions={
+          avoiding && (
+            <RouteOptions
+              direct={direct}
+              avoiding={avoiding}
+              isAvoiding={trip === avoiding}
+              onChange={setWantsWayRound}
+            />
+          )
+        }
       >
         {planning.fault && !planning.fault.isNetwork && (
           <PlanProblem fault={planning.fault} />
-        )}
-        {avoiding && (
-          <RouteOptions
-            direct={direct}
-            avoiding={avoiding}
-            isAvoiding={trip === avoiding}
-            onChange={setWantsWayRound}
-          />
         )}
         <UnavoidedZones
           trip={avoiding ?? direct}

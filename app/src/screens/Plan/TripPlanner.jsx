@@ -9,11 +9,16 @@ import TripEndsCard from '../../components/trips/TripEndsCard';
 import TripVehicleField from '../../components/trips/TripVehicleField';
 import UpcomingTrips from '../../components/trips/UpcomingTrips';
 import { usePalette } from '../../hooks/usePalette';
+import { useIsOnline } from '../../hooks/useSyncStatus';
 import { usePlanForm } from '../../hooks/useTripPlanning';
 import { hideToast } from '../../utils/toasts';
 
+const PRICE = { label: 'Price this trip', icon: 'routes' };
+const RETRY = { label: 'Try again', icon: 'refresh' };
+
 export default function TripPlanner({ navigation, route }) {
   const palette = usePalette();
+  const isOnline = useIsOnline();
   const form = usePlanForm({
     prefill: route.params?.prefill,
     onPlanned(plan) {
@@ -43,10 +48,9 @@ export default function TripPlanner({ navigation, route }) {
           vehicle={form.vehicle}
           onChange={vehicleId => form.change({ vehicleId })}
         />
-        <PlanProblem fault={form.fault} onRetry={form.submit} />
+        <PlanProblem fault={form.fault} />
         <ActionButton
-          label="Price this trip"
-          icon="routes"
+          {...(isOnline && !form.fault?.isNetwork ? PRICE : RETRY)}
           isBusy={form.isBusy}
           onPress={form.submit}
         />

@@ -22,6 +22,8 @@ const COLUMNS = {
   countyUnitary: 24,
 };
 
+const NEEDED = ['ID', 'LOCAL_TYPE', 'GEOMETRY_X', 'GEOMETRY_Y'];
+
 const LOCAL_TYPES = new Map(
   Object.entries({
     city: { kind: 'town', fame: 5 },
@@ -44,15 +46,23 @@ const LOCAL_TYPES = new Map(
 function readHeader(cells) {
   const headings = cells.map(nameKey);
   if (!headings.includes('name1')) return null;
+  const missing = NEEDED.find(name => !headings.includes(nameKey(name)));
+  if (missing) throw new Error(`the header has no ${missing} column.`);
   return Object.keys(COLUMNS).map(name => [
     name,
     headings.indexOf(nameKey(name)),
   ]);
 }
 
+// No land lies within 1,000 m of the grid's axes, so "451,300" is not a decimal.
+function gridMetres(text) {
+  const [, grouping = ''] = /^\d{1,3}([,.\s])\d{3}(?!\d)/.exec(text) ?? [];
+  return Number(text.replaceAll(grouping, '').replace(',', '.'));
+}
+
 function positionOf({ geometryX, geometryY }) {
-  const grid = [geometryX, geometryY].map(n => Number(n.replace(',', '.')));
-  if (!grid.every(metres => metres > 0 && metres < 2e6)) return null;
+  const grid = [geometryX, geometryY].map(gridMetres);
+  if (!grid.every(metres => metres > 1000 && metres < 2e6)) return null;
   const [lng, lat] = fromNationalGrid(grid).map(n => Number(n.toFixed(5)));
   return isInUkBounds({ lat, lng }) ? { lat, lng } : null;
 }
