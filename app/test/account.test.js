@@ -147,3 +147,17 @@ describe('a permission step', () => {
     expect(step()).toBeUndefined();
   });
 });
+
+test('data in a newer format is neither opened nor written over', async () => {
+  await signIn();
+  app.kill();
+  const key = 'zoneahead/first/profile';
+  const { format, data } = JSON.parse(app.disk.get(key));
+  const newer = JSON.stringify({ format: format + 1, data });
+  app = await launchApp({ disk: app.disk.set(key, newer) });
+  expect(selectSession(app.getState())).toMatchObject({
+    status: 'unreadable',
+    problem: expect.stringContaining('Update the app'),
+  });
+  expect(app.disk.get(key)).toBe(newer);
+});

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+import { createHttp } from '../src/api/http';
 import { selectPendingWrites, submitWrite } from '../src/store/slices/outbox';
 import { selectSession } from '../src/store/slices/session';
 import { launchApp, settle, tokenFor } from './testRuntime';
@@ -8,7 +10,7 @@ const RENEWED = {
 };
 
 let app;
-afterEach(() => app.kill());
+afterEach(() => app?.kill());
 
 /** Signs in to a server that takes only the renewed token. */
 async function signInWithStaleToken(refreshAnswer) {
@@ -76,4 +78,14 @@ test("one driver's late reply never reaches the next", async () => {
   await app.signIn('second');
   answer({ data: 'private' });
   await expect(reading).rejects.toMatchObject({ kind: 'signed-out' });
+});
+
+test('a call is given 15 s, and running out is a fault worth retrying', async () => {
+  const adapter = jest
+    .fn()
+    .mockRejectedValue(new AxiosError('Timed out', AxiosError.ECONNABORTED));
+  await expect(
+    createHttp({ adapter }).asPublic({ url: '/thing' }),
+  ).rejects.toMatchObject({ kind: 'timeout', isNetwork: true });
+  expect(adapter.mock.lastCall[0].timeout).toBe(15_000);
 });
