@@ -8,7 +8,9 @@ const TRIES = 30;
 
 const entersOnce = depths => {
   const first = depths.findIndex(depthM => depthM > 0);
-  return depths.at(-1) > 100 && depths.slice(first).every(depthM => depthM > 0);
+  // For long enough that even sparse fixes see it.
+  const endsDeep = depths.slice(-10).every(depthM => depthM > 80);
+  return endsDeep && depths.slice(first).every(depthM => depthM > 0);
 };
 const staysOut = depths => depths.every(depthM => depthM < GRAZE_M);
 

@@ -102,6 +102,18 @@ describe('a jump that claims good accuracy', () => {
     expect(tracked(fixes).kinds).toEqual(['approach']);
   });
 
+  test('is no entry when it half undoes a turn that a dropout hid', () => {
+    const turning = driveThrough([
+      [-145, 0],
+      [-5, 140],
+      [-5, 900],
+    ]);
+    const fixes = shifted(turning, 36, 2, 170).filter(
+      (_, s) => s < 20 || s >= 34,
+    );
+    expect(tracked(fixes).kinds).toEqual(['approach']);
+  });
+
   test('does not delay the real entry after it', () => {
     const fixes = driveThrough([
       [-805, 0],

@@ -29,11 +29,15 @@ export function createLeaps() {
   let open = [];
   let firstSettlesAt = null;
 
-  const netM = () =>
-    lengthOf(
-      open.reduce((sum, leap) => sum + leap.eastM, 0),
-      open.reduce((sum, leap) => sum + leap.northM, 0),
-    );
+  // For each open leap, how far out the fix is if the trouble began with it.
+  const offsetsM = () =>
+    open.map((_, first) => {
+      const since = open.slice(first);
+      return lengthOf(
+        since.reduce((sum, leap) => sum + leap.eastM, 0),
+        since.reduce((sum, leap) => sum + leap.northM, 0),
+      );
+    });
 
   function add(car, eastM, northM) {
     const sizeM = lengthOf(eastM, northM);
@@ -48,7 +52,9 @@ export function createLeaps() {
       northM: northM * share,
       settlesAt: car.fix.time + (isReflection ? REFLECTION_MS : SETTLE_MS),
     });
-    if (netM() < smallestLeapM(car.usualErrorM)) open = [];
+    const leastM = smallestLeapM(car.usualErrorM);
+    const firstUndone = offsetsM().findIndex(offsetM => offsetM < leastM);
+    if (firstUndone >= 0) open = open.slice(0, firstUndone);
   }
 
   function settle(time) {
@@ -58,7 +64,7 @@ export function createLeaps() {
 
   function doubtM({ fix, errorM }) {
     const uncheckedM = fix.time < firstSettlesAt ? strayReachM(errorM) : 0;
-    return open.length > 0 ? Math.max(uncheckedM, netM()) : uncheckedM;
+    return open.length > 0 ? Math.max(uncheckedM, ...offsetsM()) : uncheckedM;
   }
 
   return { add, settle, doubtM };
