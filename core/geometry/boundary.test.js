@@ -103,6 +103,27 @@ describe('a jagged polygon with a hole agrees with Turf on', () => {
   });
 });
 
+test('the distance to the edge does not depend on where the car was before', () => {
+  const step = fc.integer({ min: -70, max: 70 });
+  fc.assert(
+    fc.property(
+      polygons,
+      points,
+      step,
+      step,
+      (polygon, point, eastM, northM) => {
+        const boundary = createBoundary(polygon);
+        boundary.nearestEdge(pointOffset(point, eastM, northM));
+        expect(boundary.nearestEdge(point).distanceM).toBeCloseTo(
+          createBoundary(polygon).nearestEdge(point).distanceM,
+          6,
+        );
+      },
+    ),
+    OPTIONS,
+  );
+});
+
 test('parts that overlap do not cancel out, and an island in a hole is inside', () => {
   const { contains } = createBoundary({
     type: 'MultiPolygon',
