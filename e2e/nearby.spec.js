@@ -69,7 +69,7 @@ test('old prices are marked, and the source takes error reports', async ({
        (site_id, brand, address, postcode, lat, lng, is_motorway, e10, e10_at)
      VALUES
        ('old', 'Moorland and Glen Community Filling Station', 'A82', '', 56.7, -4.77, true, 1489, '2027-01-10T09:00Z'),
-       ('new', 'Larkfield', 'A82', '', 56.7, -4.78, false, 1499, '2027-01-10T11:00Z')
+       ('new', 'Costco', 'A82', '', 56.7, -4.78, false, 1499, '2027-01-10T11:00Z')
      ON CONFLICT DO NOTHING`,
   );
   await signIn(page, driver);
@@ -80,7 +80,7 @@ test('old prices are marked, and the source takes error reports', async ({
 
   await expect(cards(page)).toHaveText([
     /148\.9p.*Updated Sun 10 Jan at 09:00\(may be out of date\)$/,
-    /149\.9p.*Updated Sun 10 Jan at 11:00$/,
+    /149\.9p.*Members only.*Updated Sun 10 Jan at 11:00$/,
   ]);
   await expect(page.getByText('Average149.4p')).toBeVisible();
   await inspectScreen(page, 'fuel-old-price');

@@ -11,6 +11,9 @@ export const formatPumpPrice = tenths => `${(tenths / 10).toFixed(1)}p`;
 
 export const mayBeOutOfDate = (pricedAt, now) => now - pricedAt > FRESH_FOR_MS;
 
+/** Often the cheapest for miles, but its pumps need a membership card. */
+export const isMembersOnly = ({ brand }) => brand === 'Costco';
+
 export function usualGrade(vehicle) {
   const fuel =
     vehicle?.fuelType === 'hybrid' ? vehicle.hybridFuel : vehicle?.fuelType;

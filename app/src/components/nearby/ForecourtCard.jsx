@@ -1,6 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { formatMoment } from '@zoneahead/core/format/dates';
-import { formatPumpPrice, mayBeOutOfDate } from '@zoneahead/core/fuel/prices';
+import {
+  formatPumpPrice,
+  isMembersOnly,
+  mayBeOutOfDate,
+} from '@zoneahead/core/fuel/prices';
 import { space } from '../../config/tokens';
 import Pill from '../common/Pill';
 import Words from '../common/Words';
@@ -26,6 +30,11 @@ export default function ForecourtCard({ where, ...card }) {
       }
       details={[
         { icon: 'directions', text: where, tone: 'info' },
+        isMembersOnly(card.place) && {
+          icon: 'card-account-details-outline',
+          text: 'Members only',
+          tone: 'caution',
+        },
         isMotorway && { icon: 'highway', text: 'Motorway services' },
       ]}
     >
@@ -34,7 +43,7 @@ export default function ForecourtCard({ where, ...card }) {
           Updated {formatMoment(pricedAt, card.now)}
         </Words>
         {mayBeOutOfDate(pricedAt, card.now) && (
-          <Words muted kind="label">
+          <Words muted kind="caption">
             (may be out of date)
           </Words>
         )}

@@ -5,8 +5,7 @@ import {
 } from '@zoneahead/core/bookings/bookingLink';
 import { PARTNER_RADIUS_M } from '@zoneahead/core/bookings/motBooking';
 import { roughNationAt } from '@zoneahead/core/geometry/nations';
-import StateMessage from '../../components/common/StateMessage';
-import Page from '../../components/layout/Page';
+import VehicleGone from '../../components/garage/VehicleGone';
 import BookingIntro from '../../components/nearby/BookingIntro';
 import DvaAdvice from '../../components/nearby/DvaAdvice';
 import Finder from '../../components/nearby/Finder';
@@ -76,19 +75,6 @@ function PartnerFinder({ vehicle, navigation }) {
 
 export default function BookMot({ route, navigation }) {
   const vehicle = useVehicle(route.params.vehicleId);
-  if (vehicle)
-    return <PartnerFinder vehicle={vehicle} navigation={navigation} />;
-  return (
-    <Page title={PARTNERS.title}>
-      <StateMessage
-        icon="car-off"
-        title="This vehicle has been removed"
-        message="Choose another from your garage to book its MOT."
-        action={{
-          label: 'Open garage',
-          onPress: () => navigation.popTo('Tabs', { screen: 'Garage' }),
-        }}
-      />
-    </Page>
-  );
+  if (!vehicle) return <VehicleGone />;
+  return <PartnerFinder vehicle={vehicle} navigation={navigation} />;
 }
