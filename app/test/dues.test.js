@@ -140,3 +140,15 @@ test('the list is kept for its own account, until long past the deadline', async
   expect((await app.reopen({ afterMs: 30 * DAY_MS })).dues()).toHaveLength(1);
   expect((await app.reopen({ afterMs: 30 * DAY_MS })).dues()).toEqual([]);
 });
+
+test('a possible entry is owed as one, until more fixes settle it', async () => {
+  const app = await startDriving({ vehicles: [CLEAN_PETROL] });
+  const rough = fix => ({ ...fix, accuracyM: 25 });
+  await app.travel(centre.drive(300, -40).map(rough));
+  await app.wait(25);
+  expect(app.spoken().at(-1)).toMatch(/^You may have entered/);
+  expect(reminders(app)[0]).toContain('You may owe');
+  await app.travel(centre.drive(-290, -400));
+  expect(app.dues()).toMatchObject([{ isPossible: false }]);
+  expect(reminders(app)[0]).toContain('Remember to pay');
+});
