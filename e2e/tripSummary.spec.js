@@ -87,6 +87,12 @@ test('the time of arrival sets the price, and a cheaper departure is one tap awa
     .click();
   await expect(total(page)).toHaveText('£12.50');
   await expect(zoneStep(page, 'Congestion Charge')).toContainText('Not active');
+  await scrollTo(page, 'Along the way');
+  await inspectScreen(page, 'trip-unconfirmed');
+  await button(page, 'Confirm this vehicle').click();
+  await expect(
+    page.getByRole('heading', { name: 'Edit vehicle' }),
+  ).toBeVisible();
 });
 
 test('a ban stands out, and neither it nor a toll is called free', async ({

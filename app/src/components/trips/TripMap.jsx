@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { radius, shadow, space } from '../../config/tokens';
 import { themedSheet } from '../../hooks/usePalette';
@@ -7,12 +7,15 @@ import RoundButton from '../common/RoundButton';
 import Cover from '../layout/Cover';
 import RouteCanvas from './RouteCanvas';
 
+const SHARE_OF_SCREEN = 0.32;
+
 /** A still picture of the route, which opens into a map that can be moved. */
 export default function TripMap(routes) {
   const styles = useSheet();
   const [isOpen, setIsOpen] = useState(false);
+  const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { height }]}>
       <RouteCanvas isStill style={StyleSheet.absoluteFill} {...routes} />
       <RoundButton
         icon="arrow-expand"
@@ -33,7 +36,7 @@ export default function TripMap(routes) {
 
 const useSheet = themedSheet(palette => ({
   frame: {
-    height: 232,
+    minHeight: 180,
     overflow: 'hidden',
     borderRadius: radius.xl,
     backgroundColor: palette.card,

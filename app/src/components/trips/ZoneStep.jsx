@@ -12,7 +12,7 @@ import Words from '../common/Words';
 import ZoneRoundel from '../common/ZoneRoundel';
 import Row from '../layout/Row';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
-import { clockOnTrip } from './tripWording';
+import { clockOnTrip, dotted } from './tripWording';
 
 function explainTiming({ zone, active, activeAtDeparture, outcome, days }) {
   return [
@@ -59,7 +59,7 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
           </Words>
         </Row>
         <Words muted kind="detail">
-          {ZONE_TYPE_NAMES[zone.type]} · {arrival}
+          {dotted(ZONE_TYPE_NAMES[zone.type], arrival)}
         </Words>
       </Tappable>
       <Row wrap gap="xs">

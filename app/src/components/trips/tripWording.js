@@ -14,6 +14,10 @@ import {
 import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
 import { durationOf } from '@zoneahead/core/trips/timedRoute';
 
+/** Facts on one line, which wraps only between them. */
+export const dotted = (...facts) =>
+  facts.map(fact => fact.replaceAll(' ', '\u00a0')).join('\u00a0· ');
+
 export const describeDeparture = (trip, now) =>
   capitalise(formatMoment(trip.departAt, now));
 
@@ -21,7 +25,7 @@ export const describeDeparture = (trip, now) =>
 export const minutesOf = trip => Math.round(durationOf(trip) / 60);
 
 export const describeLength = trip =>
-  `${formatDuration(durationOf(trip))} · ${formatMiles(trip.distanceM)}`;
+  dotted(formatDuration(durationOf(trip)), formatMiles(trip.distanceM));
 
 /** "10:24", with the day when it is not that of departure. */
 export const clockOnTrip = (time, { departAt }) =>
