@@ -1,4 +1,6 @@
+import supertest from 'supertest';
 import { DAY_MS, MINUTE_MS } from '@zoneahead/core/time/units';
+import { startBackend } from '../../dev/backend/startBackend.js';
 import { newAddress, useAccountsServer } from './accountsServer.js';
 
 const { server, post, askFor, lastLetter, signUpAndConfirm } =
@@ -135,4 +137,20 @@ test('changing the password needs the old one, and ends other sessions and links
   await server.as(other.body.accessToken).get('/me').expect(401);
   await post('/auth/email/sign-in', { token }).expect(410);
   await signIn(user.email, 'a fresh password').expect(200);
+});
+
+test('wrong passwords are counted across server instances', async () => {
+  const { clock, settings } = server;
+  const twin = await startBackend({ clock, databaseUrl: settings.databaseUrl });
+  const guess = { email: newAddress(), password: 'a wrong guess' };
+  const guessAt = ({ url }) => supertest(url).post('/auth/sign-in').send(guess);
+  try {
+    for (let tries = 0; tries < 10; tries++) {
+      await guessAt(tries % 2 ? server : twin).expect(401);
+    }
+    await guessAt(server).expect(429);
+    await guessAt(twin).expect(429);
+  } finally {
+    await twin.stop();
+  }
 });

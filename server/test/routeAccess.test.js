@@ -34,14 +34,12 @@ function call(api, route, id = randomUUID()) {
 }
 
 let owner;
-let ownerRows;
 const readOwnerRows = () => rowsHolding(server.database, owner.traces);
 const tracesIn = text => owner.traces.filter(trace => text.includes(trace));
 
 beforeAll(async () => {
   owner = await signUpBusyDriver(server);
   owner.letter = await lastLetter(owner.user.email);
-  ownerRows = await readOwnerRows();
 });
 
 test('every route that the server answers is in the route table', () => {
@@ -100,6 +98,11 @@ test.each(LISTED.filter(route => /^P|:id/.test(route)))(
 );
 
 describe("one driver cannot read or change another's data", () => {
+  let ownerRows;
+  beforeEach(async () => {
+    ownerRows = await readOwnerRows();
+  });
+
   async function signUpStranger() {
     const stranger = await server.signUp();
     const vehicle = { ...CLEAN_PETROL, id: randomUUID() };
