@@ -44,6 +44,7 @@ test('Acceptance 1: a looked-up vehicle shows on Home with its MOT days left', a
 
   await backToHome(page);
   await expect(cardFor(page, 'AB12 CDE')).toContainText('MOT143 days left');
+  await inspectScreen(page, 'home-single');
   expect(await garageOf(driver)).toMatchObject([
     { registration: 'AB12CDE', lookupStatus: 'ok', zoneCompliant: null },
   ]);
@@ -138,6 +139,7 @@ test('a vehicle added offline survives a restart and fills in once online', asyn
   await page.reload();
   const card = cardFor(page, 'AB12 CDE');
   await expect(card).toContainText('MOT check pending');
+  await expect(card).not.toContainText('In date');
   await inspectScreen(page, 'home-pending');
   expect(await garageOf(driver)).toEqual([]);
   await phone.setOnline(true);

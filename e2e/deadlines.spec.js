@@ -108,14 +108,19 @@ test('the sample garage is red, amber and green, most urgent first', async ({
   page,
 }) => {
   await signIn(page, TEST_LOGIN);
-  for (const [position, tone] of ['red', 'amber', 'green'].entries()) {
-    await expectColour(cards(page).nth(position), tone);
+  for (const [position, colour] of ['red', 'amber', 'green'].entries()) {
+    await expectColour(cards(page).nth(position), colour);
   }
+  await expect(shown(page, 'Work van: insurance ends in 5 days')).toBeVisible();
+  await expect(shown(page, 'Banned from 4')).toBeVisible();
   await inspectScreen(page, 'home');
+  await button(page, 'Drive another vehicle').click();
+  await page.getByRole('radio', { name: 'Toyota Yaris' }).click();
+  await expect(shown(page, 'Banned from')).toHaveCount(0);
 
   await openTab(page, 'Garage');
   await inspectScreen(page, 'garage');
-  await button(page, 'Warnings and prices are for: Volkswagen Golf').click();
+  await button(page, 'Warnings and prices are for: Toyota Yaris').click();
   await inspectScreen(page, 'vehicle-picker');
   await page.getByRole('radio', { name: 'Work van' }).click();
   await expect(
@@ -123,7 +128,7 @@ test('the sample garage is red, amber and green, most urgent first', async ({
   ).toBeVisible();
 });
 
-test('expired, new and historic vehicles each say so', async ({
+test('expired, new, recalled and historic vehicles each say so', async ({
   page,
   driver,
 }) => {
@@ -133,12 +138,15 @@ test('expired, new and historic vehicles each say so', async ({
     nickname: 'The one we take to the allotment in June',
   });
   await addKnownVehicle(driver, 'EX09PRD');
+  await addKnownVehicle(driver, 'RC17ALL');
   await signIn(page, driver);
   await expect(cards(page)).toHaveText([
     /MOTExpiredon 31 Dec 2026/,
     /First MOT895 days leftdue 25 Jun 2029InsuranceLast day/,
+    /Safety recallMOT64 days left/,
     /MOTExempt/,
   ]);
+  await expect(shown(page, 'Vauxhall Corsa: MOT has run out')).toBeVisible();
   await cards(page).last().scrollIntoViewIfNeeded();
   await inspectScreen(page, 'home-unusual');
 });

@@ -49,7 +49,7 @@ test('an exemption frees one zone, and a new answer about emissions frees more',
     insuranceExpiry: '2027-02-02',
   });
   await inspectScreen(page, 'vehicle');
-  await expect(shown(page, 'Banned from 4 zones')).toBeVisible();
+  await expect(shown(page, 'May be banned from 4')).toBeVisible();
   await inspectSection(page, 'Charges and bans', 'vehicle-zones');
   const congestion = page
     .getByRole('button', { name: 'Congestion Charge' })

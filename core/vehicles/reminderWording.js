@@ -8,7 +8,7 @@ import { EXPIRED_LEAD } from './reminders.js';
 
 export const DEADLINE_NAMES = { mot: 'MOT', insurance: 'Insurance' };
 
-export const inDays = days =>
+const inDays = days =>
   ['today', 'tomorrow'][days] ?? `in ${countOf(days, 'day')}`;
 
 /** When to have the next test without losing any of the current certificate. */
@@ -17,6 +17,15 @@ export function retestAdvice(motExpiry, today) {
   return earliest > today
     ? `Test from ${formatDay(earliest)} to keep the same renewal date.`
     : `Test it now: any pass from ${formatDay(earliest)} keeps the same renewal date.`;
+}
+
+/** One line on a garage's most urgent vehicle, named only if it needs action. */
+export function wordNearest({ vehicle, nearest: { kind, level, daysLeft } }) {
+  if (level === 'green') return `Your next deadline is ${inDays(daysLeft)}`;
+  const [subject, verb] =
+    kind === 'mot' ? ['MOT', 'due'] : ['insurance', 'ends'];
+  const news = daysLeft < 0 ? 'has run out' : `${verb} ${inDays(daysLeft)}`;
+  return `${vehicleName(vehicle)}: ${subject} ${news}`;
 }
 
 function nameWithPlate(vehicle) {

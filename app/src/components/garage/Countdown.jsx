@@ -12,7 +12,7 @@ const FULL_GAUGE_DAYS = 365;
 function wordsFor({ basis, dueDate, daysLeft }) {
   if (basis === 'historic')
     return { figure: 'Exempt', note: 'Over 40 years old' };
-  if (!dueDate) return { figure: 'No date', note: 'Not tracked yet' };
+  if (!dueDate) return { figure: 'No date', note: 'Add it for reminders' };
   const date = formatDate(dueDate);
   if (daysLeft < 0) return { figure: 'Expired', note: `on ${date}` };
   const note = `${basis === 'first' ? 'due' : 'until'} ${date}`;

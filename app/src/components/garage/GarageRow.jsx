@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { judgeCompliance } from '@zoneahead/core/vehicles/compliance';
-import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import Glyph from '../common/Glyph';
 import IconTile from '../common/IconTile';
 import NumberPlate from '../common/NumberPlate';
@@ -13,6 +12,7 @@ import {
   CATEGORY_ICONS,
   COMPLIANCE_LOOKS,
   describeVehicle,
+  nameBesidePlate,
 } from './vehicleLooks';
 
 export default function GarageRow({ vehicle }) {
@@ -25,7 +25,7 @@ export default function GarageRow({ vehicle }) {
         <IconTile icon={CATEGORY_ICONS[vehicle.category]} size={52} />
         <Column fill gap={null}>
           <Words kind="largeTitle" numberOfLines={2}>
-            {vehicleName(vehicle)}
+            {nameBesidePlate(vehicle)}
           </Words>
           <Words muted>{describeVehicle(vehicle)}</Words>
         </Column>

@@ -1,6 +1,7 @@
 import { formatCount } from '@zoneahead/core/format/amounts';
 import { formatDate } from '@zoneahead/core/format/dates';
 import { londonDate } from '@zoneahead/core/time/london';
+import { plainDefect } from '@zoneahead/core/vehicles/motTests';
 import { usePalette } from '../../hooks/usePalette';
 import IconTile from '../common/IconTile';
 import TimelineStep from '../common/TimelineStep';
@@ -29,7 +30,7 @@ function Defect({ type, text }) {
       <Words kind="label" color={usePalette()[tone].ink}>
         {label}:
       </Words>{' '}
-      {text}
+      {plainDefect(text)}
     </Words>
   );
 }

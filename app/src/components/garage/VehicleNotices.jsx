@@ -1,3 +1,4 @@
+import { hasFailedLatestMot } from '@zoneahead/core/vehicles/motTests';
 import ActionButton from '../common/ActionButton';
 import LinkButton from '../common/LinkButton';
 import Notice from '../common/Notice';
@@ -7,7 +8,7 @@ const RECALL_CHECKER = 'https://www.gov.uk/check-vehicle-recall';
 
 /** Whatever about a vehicle's record needs the driver's attention first. */
 export default function VehicleNotices({ vehicle, onEdit }) {
-  const { lookupStatus, hasRecall, tests } = vehicle;
+  const { lookupStatus, hasRecall } = vehicle;
   return (
     <>
       {lookupStatus === 'pending' && (
@@ -30,7 +31,7 @@ export default function VehicleNotices({ vehicle, onEdit }) {
           />
         </Notice>
       )}
-      {tests[0]?.result === 'FAILED' && (
+      {hasFailedLatestMot(vehicle) && (
         <Notice
           tone="danger"
           title="It failed its latest MOT"

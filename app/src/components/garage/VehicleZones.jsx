@@ -1,42 +1,28 @@
 import { useState } from 'react';
-import { countOf } from '@zoneahead/core/format/amounts';
 import { judgeCompliance } from '@zoneahead/core/vehicles/compliance';
-import { zonesAffecting } from '@zoneahead/core/vehicles/zonesAffecting';
-import { useMinute } from '../../hooks/useMinute';
 import { useVehicleEdits } from '../../hooks/useVehicleTasks';
-import { useZones } from '../../hooks/useZones';
+import { useZonesAffecting } from '../../hooks/useZonesAffecting';
 import ActionButton from '../common/ActionButton';
-import Pill from '../common/Pill';
 import RowGroup from '../common/RowGroup';
 import SwitchRow from '../common/SwitchRow';
-import Row from '../layout/Row';
 import Section from '../layout/Section';
-import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
 import ZoneRow from '../zones/ZoneRow';
 import ZoneSheet from '../zones/ZoneSheet';
 import ComplianceVerdict from './ComplianceVerdict';
 import ShowMore from './ShowMore';
+import ZoneTally from './ZoneTally';
 
 const ZONES_AT_FIRST = 3;
 const ZONES_AT_A_TIME = 25;
 
-const Tally = ({ outcome, words, count }) =>
-  count > 0 && (
-    <Pill
-      {...OUTCOME_LOOKS[outcome]}
-      label={`${words} ${countOf(count, 'zone')}`}
-    />
-  );
-
 /** Where a vehicle pays or is banned, and the driver's own exemptions. */
 export default function VehicleZones({ vehicle, onEdit }) {
-  const { zones, zoneById } = useZones();
   const { change } = useVehicleEdits(vehicle);
   const [shownCount, setShownCount] = useState(ZONES_AT_FIRST);
   const [openId, setOpenId] = useState(null);
   const verdict = judgeCompliance(vehicle);
-  const { listed, charges, bans } = zonesAffecting(zones, vehicle, useMinute());
-  const openZone = zoneById(openId);
+  const { listed, ...tally } = useZonesAffecting(vehicle);
+  const openZone = listed.find(zone => zone.id === openId);
 
   function setExempt(isExempt) {
     const others = vehicle.exemptZoneIds.filter(id => id !== openId);
@@ -54,10 +40,7 @@ export default function VehicleZones({ vehicle, onEdit }) {
           />
         )}
       </ComplianceVerdict>
-      <Row wrap gap="sm">
-        <Tally outcome="charge" words="Pays in" count={charges} />
-        <Tally outcome="ban" words="Banned from" count={bans} />
-      </Row>
+      <ZoneTally tally={tally} />
       {listed.length > 0 && (
         <RowGroup>
           {listed.slice(0, shownCount).map(zone => (

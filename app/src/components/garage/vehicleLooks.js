@@ -1,4 +1,9 @@
-import { CATEGORY_NAMES, FUEL_NAMES } from '@zoneahead/core/vehicles/kinds';
+import { hasFailedLatestMot } from '@zoneahead/core/vehicles/motTests';
+import {
+  CATEGORY_NAMES,
+  FUEL_NAMES,
+  vehicleName,
+} from '@zoneahead/core/vehicles/kinds';
 
 export const CATEGORY_ICONS = {
   car: 'car-hatchback',
@@ -19,7 +24,11 @@ export const LEVEL_LOOKS = {
 /** By a compliance verdict's `isCompliant`. */
 export const COMPLIANCE_LOOKS = {
   true: { tone: 'good', icon: 'leaf', label: 'Meets clean air standard' },
-  false: { tone: 'caution', icon: 'smog', label: 'Below clean air standard' },
+  false: {
+    tone: 'caution',
+    icon: 'leaf-off',
+    label: 'Below clean air standard',
+  },
   null: {
     tone: 'neutral',
     icon: 'help-circle',
@@ -32,6 +41,28 @@ export const MISSING_RECORD = {
   pending: 'MOT check pending',
   notFound: 'Registration not found',
 };
+
+/** A name to stand beside the plate, which `vehicleName` might only repeat. */
+export const nameBesidePlate = vehicle =>
+  vehicle.nickname || vehicle.make || vehicle.model
+    ? vehicleName(vehicle)
+    : CATEGORY_NAMES[vehicle.category];
+
+/** Pills for what a vehicle's dates alone would hide. */
+export const warningsFor = vehicle =>
+  [
+    { tone: 'neutral', label: MISSING_RECORD[vehicle.lookupStatus] },
+    {
+      tone: 'danger',
+      icon: 'close-circle',
+      label: hasFailedLatestMot(vehicle) && 'Failed last test',
+    },
+    {
+      tone: 'danger',
+      icon: 'car-wrench',
+      label: vehicle.hasRecall && 'Safety recall',
+    },
+  ].filter(({ label }) => label);
 
 /** 2013 · Diesel · Car */
 export const describeVehicle = vehicle =>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
 import IconTile from '../common/IconTile';
@@ -13,17 +12,27 @@ import Countdown from '../garage/Countdown';
 import {
   CATEGORY_ICONS,
   LEVEL_LOOKS,
-  MISSING_RECORD,
+  nameBesidePlate,
+  warningsFor,
 } from '../garage/vehicleLooks';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
+
+function pillsFor({ vehicle, deadlines: [mot], nearest: { level } }) {
+  const warnings = warningsFor(vehicle);
+  // "In date" reads as an all-clear, which needs a known MOT and nothing amiss.
+  const isFalseComfort =
+    level === 'green' && (warnings.length > 0 || mot.basis === 'unknown');
+  return level && !isFalseComfort
+    ? [LEVEL_LOOKS[level], ...warnings]
+    : warnings;
+}
 
 /** A vehicle's deadlines, on the colour of the `nearest`. */
 function DeadlineCard({ vehicle, deadlines, nearest }) {
   const navigation = useNavigation();
   const { muted } = usePalette();
   const look = LEVEL_LOOKS[nearest.level];
-  const missing = MISSING_RECORD[vehicle.lookupStatus];
   return (
     <Panel
       tone={look?.tone}
@@ -35,26 +44,29 @@ function DeadlineCard({ vehicle, deadlines, nearest }) {
         <IconTile
           icon={CATEGORY_ICONS[vehicle.category]}
           tone={look?.tone}
-          size={50}
+          size={48}
         />
         <Column fill gap="xs">
-          <Words kind="title" numberOfLines={2}>
-            {vehicleName(vehicle)}
-          </Words>
+          <Row gap="xs">
+            <Words kind="title" numberOfLines={2} style={styles.fill}>
+              {nameBesidePlate(vehicle)}
+            </Words>
+            <Glyph name="chevron-right" color={muted} />
+          </Row>
           <Row wrap gap="sm">
             <NumberPlate registration={vehicle.registration} />
-            {look && <Pill solid {...look} />}
-            {missing && <Pill solid tone="neutral" label={missing} />}
+            {pillsFor({ vehicle, deadlines, nearest }).map(pill => (
+              <Pill key={pill.label} solid {...pill} />
+            ))}
           </Row>
         </Column>
-        <Glyph name="chevron-right" color={muted} />
       </Row>
       <Row gap="lg" style={styles.deadlines}>
         {deadlines.map(deadline => (
           <Countdown
             key={deadline.kind}
             deadline={deadline}
-            style={styles.half}
+            style={styles.fill}
           />
         ))}
       </Row>
@@ -66,5 +78,5 @@ export default memo(DeadlineCard);
 
 const styles = StyleSheet.create({
   deadlines: { alignItems: 'flex-start' },
-  half: { flex: 1 },
+  fill: { flex: 1 },
 });

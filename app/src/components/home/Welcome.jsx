@@ -1,6 +1,7 @@
-import { countOf } from '@zoneahead/core/format/amounts';
+import { StyleSheet } from 'react-native';
 import { londonClock } from '@zoneahead/core/time/london';
-import { inDays } from '@zoneahead/core/vehicles/reminderWording';
+import { wordNearest } from '@zoneahead/core/vehicles/reminderWording';
+import { space } from '../../config/tokens';
 import { useMinute } from '../../hooks/useMinute';
 import { usePalette } from '../../hooks/usePalette';
 import { useProfile } from '../../hooks/useProfile';
@@ -10,40 +11,46 @@ import DriveShortcut from '../drive/DriveShortcut';
 import Column from '../layout/Column';
 import NavyHero from '../layout/NavyHero';
 import Row from '../layout/Row';
+import ZoneStanding from './ZoneStanding';
 
 function greetingAt(clock) {
   if (clock < '04:00' || clock >= '18:00') return 'Good evening';
   return clock < '12:00' ? 'Good morning' : 'Good afternoon';
 }
 
-function headlineFor(nearest) {
-  if (!nearest?.level) return 'Know before you drive';
-  const { kind, level, daysLeft } = nearest;
-  if (level === 'green') return `Next deadline in ${countOf(daysLeft, 'day')}`;
-  if (daysLeft < 0)
-    return `${kind === 'mot' ? 'An MOT' : 'Insurance'} has run out`;
-  return `${kind === 'mot' ? 'MOT due' : 'Insurance ends'} ${inDays(daysLeft)}`;
-}
-
-/** The hero: a greeting, then the garage's `nearest` deadline as the headline. */
-export default function Welcome({ nearest }) {
+/** The hero: what the `mostUrgent` vehicle needs, then the way into a drive. */
+export default function Welcome({ mostUrgent }) {
   const { onHero, onHeroMuted } = usePalette();
   const greeting = greetingAt(londonClock(useMinute()));
   const firstName = useProfile().profile?.name?.split(' ')[0];
   return (
-    <NavyHero>
-      <Row>
+    <NavyHero style={styles.hero}>
+      <Row gap="xs">
         <Column fill gap="xs">
-          <Words kind="lead" color={onHeroMuted} numberOfLines={1}>
+          <Words
+            kind="statistic"
+            role="heading"
+            color={onHero}
+            numberOfLines={2}
+          >
             {firstName ? `${greeting}, ${firstName}` : greeting}
           </Words>
-          <Words kind="display" role="heading" color={onHero}>
-            {headlineFor(nearest)}
+          <Words color={onHeroMuted}>
+            {mostUrgent?.nearest.level
+              ? wordNearest(mostUrgent)
+              : 'Know every zone before you reach it'}
           </Words>
         </Column>
-        <BrandMark bare size={64} />
+        <BrandMark bare size={56} />
       </Row>
-      <DriveShortcut />
+      <Column>
+        <ZoneStanding />
+        <DriveShortcut />
+      </Column>
     </NavyHero>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+});

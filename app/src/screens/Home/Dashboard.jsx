@@ -31,7 +31,7 @@ export default function Dashboard() {
         empty={<EmptyGarage title="No vehicles yet" />}
         ListHeaderComponent={
           <>
-            <Welcome nearest={cards[0]?.nearest} />
+            <Welcome mostUrgent={cards[0]} />
             <Column gap="xl" style={styles.underHero}>
               <SyncNotices />
               <DuesSection />
