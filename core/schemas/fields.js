@@ -1,5 +1,5 @@
 // Field rules that several forms and endpoints share.
-import { number, string } from 'yup';
+import { array, number, StringSchema } from 'yup';
 import { isCalendarDate } from '../time/calendar.js';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
@@ -8,8 +8,18 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const ISO_MOMENT =
   /^(\d{4}-\d\d-\d\d)T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,6})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
+/** yup's trim and lowercase would throw on a list or object sent for text. */
+class TextSchema extends StringSchema {
+  transform(change) {
+    return super.transform(function (value, ...context) {
+      const isNested = value && typeof value === 'object';
+      return isNested ? value : change.call(this, value, ...context);
+    });
+  }
+}
+
 export const textField = maxLength =>
-  string()
+  new TextSchema()
     .typeError('Enter text')
     .trim()
     .max(maxLength, 'Use at most ${max} characters')
@@ -42,6 +52,13 @@ export function numberField(min, max) {
 
 export const wholeNumberField = (min, max) =>
   numberField(min, max).integer('Enter a whole number');
+
+/** An overlong list is refused by its length, without checking every item. */
+export const listField = (item, most) =>
+  array(item)
+    .transform(list => (Array.isArray(list) ? list.slice(0, most + 1) : list))
+    .typeError('Give a list')
+    .max(most, 'List at most ${max}');
 
 export const positionFields = {
   lat: numberField(-90, 90).required('Give a latitude'),
