@@ -56,6 +56,16 @@ describe('with zones', () => {
     expect(petrol).toMatchObject({ direct: { totalPence: 0 }, avoiding: null });
   });
 
+  test('a zone as large as the ULEZ is driven round', async () => {
+    const { direct, avoiding } = await plan({
+      origin: place('Borehamwood', 51.6547, -0.2776),
+      destination: place('Banstead', 51.3223, -0.2069),
+    });
+    expect(direct.totalPence).toBe(1250);
+    expect(avoiding.totalPence).toBe(0);
+    expect(avoiding.via).toContain('M25');
+  });
+
   test('a zone around the destination has no way round', async () => {
     expect(await plan({ destination: SOHO })).toMatchObject({
       direct: { totalPence: 3050 },

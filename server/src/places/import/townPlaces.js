@@ -13,6 +13,7 @@ function hubOf(town, hubs) {
   return hubs
     .filter(
       hub =>
+        hub.nation === town.nation &&
         hub.population > 2 * town.population &&
         Math.abs(hub.lat - town.lat) < HUB_REACH_DEGREES.lat &&
         Math.abs(hub.lng - town.lng) < HUB_REACH_DEGREES.lng,
