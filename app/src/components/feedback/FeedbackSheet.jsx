@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '@zoneahead/core/format/amounts';
 import { LONGEST_COMMENT } from '@zoneahead/core/schemas/feedback';
+import { space } from '../../config/tokens';
 import { useFeedbackForm } from '../../hooks/useFeedback';
 import ActionButton from '../common/ActionButton';
 import FieldNote from '../common/FieldNote';
@@ -49,5 +50,12 @@ export default function FeedbackSheet({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  comment: { minHeight: 104, maxHeight: 160 },
+  // Margins, since a long comment would scroll through padding into the label.
+  comment: {
+    minHeight: 80,
+    maxHeight: 136,
+    marginVertical: space.md,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
 });
