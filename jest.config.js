@@ -33,6 +33,8 @@ const appProject = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['**/*.test.{js,jsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  // As Metro resolves it. Its CommonJS build's worklets capture all of React Native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transform: {
     '\\.(js|jsx|mjs|ts|tsx)$': [
       'babel-jest',

@@ -1,10 +1,5 @@
-import {
-  DeviceEventEmitter,
-  Linking,
-  NativeModules,
-  Share,
-} from 'react-native';
-import { disk, isAndroid, pass } from './native/modules';
+import { Linking, NativeModules, Share } from 'react-native';
+import { disk, isAndroid, pass, setOnline } from './native/modules';
 import { directions, review, share } from '../../device/handoffs';
 import { haptics } from '../../device/haptics';
 import { keychain } from '../../device/keychain';
@@ -32,10 +27,7 @@ test('the network is followed without asking any outside host', async () => {
   const stop = network.subscribe(heard);
   await pass();
   expect(heard).toHaveBeenLastCalledWith(false);
-  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
-    type: 'wifi',
-    isConnected: true,
-  });
+  setOnline(true);
   await pass(120);
   stop();
   expect(heard).toHaveBeenLastCalledWith(true);

@@ -8,6 +8,7 @@ import {
   Platform,
   UIManager,
 } from 'react-native';
+import { createInternet } from './networking';
 import { createShade } from './notifications';
 import { createAccess } from './permissions';
 
@@ -43,6 +44,7 @@ export function setAppState(state) {
 
 export const shade = createShade();
 export const access = createAccess();
+export const internet = createInternet();
 export const disk = new Map();
 export const power = { hasWakeLock: false };
 
@@ -67,10 +69,17 @@ export const gps = {
 
 export const voice = { said: [], finish: () => emit('tts-finish', {}) };
 
+export const setOnline = isConnected =>
+  emit('netInfo.networkStatusDidChange', {
+    type: isConnected ? 'wifi' : 'none',
+    isConnected,
+  });
+
 let gpsSetup;
 let secret = false;
 
 Object.assign(NativeModules, {
+  Networking: emitter(internet.module),
   NotifeeApiModule: emitter(shade.module),
   RNPermissions: access.module,
   RNCGeolocation: emitter({
@@ -131,3 +140,8 @@ Object.assign(NativeModules, {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
 });
+
+// React Native installs this as it starts, which Jest's preset leaves out.
+global.XMLHttpRequest = jest.requireActual(
+  'react-native/Libraries/Network/XMLHttpRequest',
+).default;

@@ -22,3 +22,12 @@ export const sendFrom = (name, handler, nativeEvent) =>
       isDefaultPrevented: () => false,
     }),
   );
+
+/** Words outside a Text, which a browser shows and a phone cannot. */
+export const strayWords = () =>
+  nativeViews(/^(?!Text$)/).flatMap(function within({ children }) {
+    return children.flatMap(child => {
+      if (typeof child === 'string') return child;
+      return typeof child.type === 'string' ? [] : within(child);
+    });
+  });
