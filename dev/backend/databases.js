@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { withRemedy } from '../../server/src/platform/databaseFaults.js';
 
 const NO_SUCH_DATABASE = '3D000';
 
@@ -35,25 +36,6 @@ async function execute(url, sql) {
   }
 }
 
-/** One line that says what PostgreSQL refused and how to put it right. */
-export function explainDatabaseFault(error, url) {
-  const { host, username: role } = new URL(url);
-  if (error.code === '28P01' || /password/.test(error.message)) {
-    return `PostgreSQL wants the password of "${role}": set DATABASE_URL=postgres://${role}:PASSWORD@${host}/${nameOf(url)}.`;
-  }
-  if (error.code === '28000') {
-    return `PostgreSQL does not accept the role "${role}": run "createuser --createdb ${role}" as its superuser, or name another role in DATABASE_URL.`;
-  }
-  if (error.code === '42501') {
-    const fix = /create database/.test(error.message)
-      ? `ALTER ROLE "${role}" CREATEDB`
-      : `ALTER DATABASE "${nameOf(url)}" OWNER TO "${role}"`;
-    return `The role "${role}" lacks a right (${error.message}): run '${fix}' as PostgreSQL's superuser.`;
-  }
-  if (error instanceof pg.DatabaseError) return error.message;
-  return `PostgreSQL is not answering at ${host} (${error.code ?? error.message}): start it, or set DATABASE_URL to where it runs.`;
-}
-
 export async function ensureDatabase(url) {
   const create = `CREATE DATABASE ${pg.escapeIdentifier(nameOf(url))}`;
   try {
@@ -62,7 +44,7 @@ export async function ensureDatabase(url) {
       return execute(sibling(url, 'postgres'), create);
     });
   } catch (error) {
-    throw new Error(explainDatabaseFault(error, url));
+    throw withRemedy(error, url);
   }
 }
 

@@ -3,14 +3,9 @@ import { createLog } from '../../server/src/platform/log.js';
 import { migrate } from '../../server/src/platform/migrations.js';
 import { readSettings } from '../../server/src/settings.js';
 import { startServer } from '../../server/src/startServer.js';
-import { explainDatabaseFault } from './databases.js';
-import { localSettings } from './localSettings.js';
-import { startOutage } from './loopback.js';
+import { startStandIns } from './startStandIns.js';
 
-/**
- * The real server, with its real clients pointed at loopback stand-ins.
- * Each of `standIns` is `({ clock }) => ({ env, routes?, stop })`.
- */
+/** The real server, with its real clients pointed at loopback stand-ins. */
 export async function startBackend({
   databaseUrl,
   clock,
@@ -18,23 +13,9 @@ export async function startBackend({
   env: overrides,
   logTo,
 }) {
-  await migrate(databaseUrl).catch(error => {
-    throw error.code
-      ? new Error(explainDatabaseFault(error, databaseUrl))
-      : error;
-  });
-  const started = await Promise.all(
-    Object.entries(starters).map(async ([name, start]) => [
-      name,
-      await start({ clock }),
-    ]),
-  );
-  const outage = await startOutage();
-  const env = Object.assign(
-    localSettings(databaseUrl, outage.port),
-    ...started.map(([, standIn]) => standIn.env),
-    overrides,
-  );
+  await migrate(databaseUrl);
+  const outside = await startStandIns(starters, { databaseUrl, clock });
+  const env = { ...outside.env, ...overrides };
   const settings = readSettings(env);
   const server = await startServer({
     settings,
@@ -48,11 +29,10 @@ export async function startBackend({
     settings,
     /** What a command, such as an import, needs to reach this server. */
     env: { ...env, PUBLIC_URL: server.url },
-    standIns: Object.fromEntries(started),
+    standIns: outside.standIns,
     async stop() {
       await server.stop();
-      outage.stop();
-      await Promise.all(started.map(([, standIn]) => standIn.stop?.()));
+      await outside.stop();
     },
   };
 }

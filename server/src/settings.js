@@ -3,17 +3,19 @@ import { camelCase } from './platform/camelCase.js';
 
 const required = () => string().required('${path} is not set');
 const secret = () => required().min(32, '${path} needs 32 or more characters');
-const address = () =>
+const address = (schemes = ['https://', 'http://']) =>
   required().test(
     'url',
-    '${path} is not a URL',
-    text => !text || URL.canParse(text),
+    `\${path} is not a URL that starts ${schemes.join(' or ')}`,
+    text =>
+      !text ||
+      (URL.canParse(text) && schemes.some(scheme => text.startsWith(scheme))),
   );
 const wholeNumber = () =>
   number().typeError('${path} is not a number').integer().min(0);
 
 const RULES = object({
-  DATABASE_URL: required(),
+  DATABASE_URL: address(['postgres://', 'postgresql://']),
   HOST: string().default('127.0.0.1'),
   PORT: wholeNumber().max(65535).default(3000),
   PUBLIC_URL: address(),
@@ -23,7 +25,7 @@ const RULES = object({
     .default('info'),
   JWT_SECRET: secret(),
   ADMIN_TOKEN: secret(),
-  SMTP_URL: address(),
+  SMTP_URL: address(['smtps://', 'smtp://']),
   MAIL_FROM: required(),
   APPLE_TEAM_ID: string(),
   ANDROID_CERT_SHA256: string(),

@@ -4,6 +4,7 @@ import { CLEAN_PETROL } from '../../dev/samples/vehicles.js';
 import { startDvsa } from '../../dev/standIns/dvsa/startDvsa.js';
 import { useAccountsServer } from './accountsServer.js';
 import { signUpBusyDriver, tripBody } from './busyDriver.js';
+import { call } from './callers.js';
 import { ADMIN_ROUTES, DRIVER_ROUTES, PUBLIC_ROUTES } from './routeTable.js';
 import { driverTables, rowsHolding } from './traces.js';
 
@@ -27,11 +28,6 @@ const servedRoutes = () =>
     .flatMap(({ route: { methods, path } }) =>
       Object.keys(methods).map(method => `${method.toUpperCase()} ${path}`),
     );
-
-function call(api, route, id = randomUUID()) {
-  const [method, path] = route.split(' ');
-  return api[method.toLowerCase()](path.replace(/:\w+/g, id));
-}
 
 let owner;
 const readOwnerRows = () => rowsHolding(server.database, owner.traces);

@@ -5,6 +5,7 @@ import { SessionsService } from '../accounts/sessions.service.js';
 import { RateLimits } from '../platform/rateLimits.js';
 import { SETTINGS } from '../platform/tokens.js';
 import { AUDIENCE, RATE_RULE } from './access.js';
+import { callerNetwork } from './callerNetwork.js';
 import { Refusal } from './refusal.js';
 
 const GENERAL_LIMIT = { name: 'general', tries: 600, seconds: 60 };
@@ -41,7 +42,10 @@ export class AccessGuard {
       );
     }
     if (rule) {
-      await this.rateLimits.spend(rule, request.userId ?? String(request.ip));
+      await this.rateLimits.spend(
+        rule,
+        request.userId ?? callerNetwork(request),
+      );
     }
     if (audience === 'driver' && !request.userId) {
       throw new Refusal(401, 'signed-out', 'Sign in to continue.');

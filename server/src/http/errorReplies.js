@@ -1,10 +1,13 @@
 import { Catch, Dependencies } from '@nestjs/common';
+import { isPassingFault } from '../platform/databaseFaults.js';
 import { LOG } from '../platform/tokens.js';
 import { Refusal } from './refusal.js';
+import { routeOf } from './requestLog.js';
 
 const FRAMEWORK_REFUSALS = {
   404: ['not-found', 'There is nothing at this address.'],
   413: ['too-large', 'The request is too large.'],
+  415: ['unsupported', 'Send UTF-8 JSON: plain, gzip, deflate or br.'],
 };
 
 // The parser's own message can quote the body, so only its position is kept.
@@ -14,12 +17,10 @@ function whyUnreadable({ message }) {
   return `The body is not valid JSON${where}.`;
 }
 
-const isLostConnection = error =>
-  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(error.code) ||
-  /connection (terminated|error)|trying to connect/i.test(error.message);
-
 function toRefusal(error) {
-  if (error instanceof Refusal) return error;
+  // Nest wraps a refusal that comes out of the body parser.
+  const ours = [error, error.cause].find(each => each instanceof Refusal);
+  if (ours) return ours;
   const status = error.getStatus?.() ?? error.statusCode;
   if (status >= 400 && status < 500) {
     return new Refusal(
@@ -27,7 +28,7 @@ function toRefusal(error) {
       ...(FRAMEWORK_REFUSALS[status] ?? ['unreadable', whyUnreadable(error)]),
     );
   }
-  return isLostConnection(error)
+  return isPassingFault(error)
     ? new Refusal(503, 'unavailable', 'ZoneAhead is busy. Try again shortly.')
     : new Refusal(500, 'failed', 'Something went wrong on our side.');
 }
@@ -43,7 +44,9 @@ export class ErrorReplies {
     const refusal = toRefusal(err);
     const body = refusal.getResponse();
     const response = host.switchToHttp().getResponse();
-    if (refusal.getStatus() >= 500) this.log.error({ err }, 'request failed');
+    if (refusal.getStatus() >= 500) {
+      this.log.error({ ...routeOf(response.req), err }, 'request failed');
+    }
     if (body.retryAfterS) response.set('Retry-After', body.retryAfterS);
     response.status(refusal.getStatus()).json(body);
   }

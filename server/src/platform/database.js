@@ -11,16 +11,23 @@ export class Database {
   #pool;
   #openTransaction = new AsyncLocalStorage();
 
-  constructor(url, log) {
+  /**
+   * Each side gives the other up after `patienceMs` of silence, so that a host
+   * that vanishes holds neither our connections nor PostgreSQL's locks.
+   */
+  constructor(url, log, { patienceMs } = {}) {
     this.#pool = new pg.Pool({
       connectionString: url,
       connectionTimeoutMillis: 10_000,
+      query_timeout: patienceMs,
+      idle_in_transaction_session_timeout: patienceMs,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
       types,
     });
     // Unheard, a dropped connection's error event would end the process.
     const noteDrop = err => log?.warn({ err }, 'database connection dropped');
-    this.#pool.on('error', noteDrop);
+    this.#pool.on('error', () => {});
     this.#pool.on('connect', client => client.on('error', noteDrop));
   }
 
@@ -64,6 +71,14 @@ export class Database {
     } finally {
       client.release(isBroken);
     }
+  }
+
+  /** Runs `work`, outside any transaction, in one instance at a time. */
+  inTurn(name, work) {
+    return this.transaction(async () => {
+      await this.query('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);
+      return this.#openTransaction.run(null, work);
+    });
   }
 
   close() {

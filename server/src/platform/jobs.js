@@ -19,12 +19,19 @@ export class Jobs {
   }
 
   start() {
-    return this.#boss.start();
+    return this.#setUp(() => this.#boss.start());
+  }
+
+  // Instances that create queues at the same moment deadlock.
+  #setUp(step) {
+    return this.#database.inTurn('job queues', step);
   }
 
   /** `cron` is in London time; other options are pg-boss queue options. */
   async define(name, handle, { cron, ...options } = {}) {
-    await this.#boss.createQueue(name, { ...RETRIES, ...options });
+    await this.#setUp(() =>
+      this.#boss.createQueue(name, { ...RETRIES, ...options }),
+    );
     await this.#boss.work(name, async ([job]) => {
       try {
         await handle(job.data);
