@@ -1,4 +1,4 @@
-import { array, boolean, object, string, tuple } from 'yup';
+import { boolean, object, string, tuple } from 'yup';
 import { metresBetween } from '../geometry/distance.js';
 import { decodeRoute } from '../geometry/routeLine.js';
 import { isInUkBounds } from '../geometry/uk.js';
@@ -8,12 +8,13 @@ import { distancesAlong } from '../trips/timedRoute.js';
 import { TRIP_STATUSES } from '../trips/tripStatus.js';
 import {
   idField,
+  listField,
   momentField,
   numberField,
   textField,
   wholeNumberField,
 } from './fields.js';
-import { LONGEST_LABEL, placeField } from './place.js';
+import { LONGEST_LABEL, placeField, positionRules } from './place.js';
 import { vehicleChangeRules } from './vehicle.js';
 
 const NO_ORIGIN = 'Choose where you start';
@@ -46,18 +47,12 @@ const departure = momentField().test(
   text => text == null || text.startsWith('20'),
 );
 
-// The items of an overlong list are not worth checking one by one.
-const listField = (item, most) =>
-  array()
-    .max(most)
-    .when((_, rules, { value }) =>
-      value?.length > most ? rules : rules.of(item),
-    );
-
 const roadNames = listField(
   textField(LONGEST_LABEL).required(),
   MOST_ROAD_NAMES,
 ).default([]);
+
+const isPosition = place => positionRules.required().isValidSync(place);
 
 const journeyRules = object({
   origin: placeField(NO_ORIGIN),
@@ -66,8 +61,7 @@ const journeyRules = object({
     'Choose a destination away from the start',
     (destination, { parent: { origin } }) =>
       !(
-        destination &&
-        origin &&
+        [origin, destination].every(isPosition) &&
         metresBetween(origin, destination) < SAME_PLACE_M
       ),
   ),
@@ -115,26 +109,31 @@ const isPolyline = text =>
 export const newTripRules = journeyRules.shape({
   id: idField().required(),
   vehicleId: idField().nullable().default(null),
-  routePolyline: string().test(
-    'uk-route',
-    'Send a UK route of up to 3,000 km, as a polyline',
-    text => isPolyline(text) && isUkRoute(text),
-  ),
+  routePolyline: string()
+    .required()
+    .test(
+      'uk-route',
+      'Send a UK route of up to 3,000 km, as a polyline',
+      text => isPolyline(text) && isUkRoute(text),
+    ),
   timing: listField(
     tuple([
       wholeNumberField(0, LONGEST_POLYLINE).required(),
       numberField(0, LONGEST_ROUTE_S).required(),
     ]).required(),
     MOST_TURNS,
-  ).test(
-    'fits-route',
-    'The timing must run forward to the last point of the route',
-    (timing, { parent: { routePolyline } }) =>
-      Array.isArray(timing) &&
-      isPolyline(routePolyline) &&
-      runsForward(timing) &&
-      timing[timing.length - 1]?.[0] === decodeRoute(routePolyline).length - 1,
-  ),
+  )
+    .required()
+    .test(
+      'fits-route',
+      'The timing must run forward to the last point of the route',
+      (timing, { parent: { routePolyline } }) =>
+        Array.isArray(timing) &&
+        isPolyline(routePolyline) &&
+        runsForward(timing) &&
+        timing[timing.length - 1]?.[0] ===
+          decodeRoute(routePolyline).length - 1,
+    ),
   distanceM: wholeNumberField(0, LONGEST_ROUTE_M).required(),
   via: roadNames,
   tolls: roadNames,

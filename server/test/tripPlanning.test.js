@@ -146,6 +146,9 @@ describe('with zones', () => {
   test.each([
     ['destination', { destination: ACROSS_LONDON.origin }],
     ['origin', { origin: null }],
+    ['origin', { origin: undefined }],
+    ['origin', { origin: true }],
+    ['origin.lat', { origin: { ...SOHO, lat: 'north' } }],
     ['departAt', { departAt: '2027-01-12 10:00' }],
     ['vehicle.category', { vehicle: { category: 'tank' } }],
   ])('a bad %s is refused', async (field, changes) => {
