@@ -196,6 +196,20 @@ test('a zone that is repeated, unnamed or outside the envelope is refused', asyn
   );
 });
 
+test('a slip in hand-edited JSON is refused with its position', async () => {
+  const { body } = await send('{"version":1,"zones":[],}').expect(400);
+  expect(body.message).toMatch(/not valid JSON.*position 24/);
+});
+
+test('overlapping parts of an uploaded outline are joined', async () => {
+  const parts = [YORK, { ...YORK, lng: -1.07 }].map(at => squareAround(at, 2));
+  await upload({
+    ...PLAIN_ZONE,
+    polygon: { type: 'GeometryCollection', geometries: parts },
+  });
+  expect((await onPhone('york-caz')).polygon.coordinates).toHaveLength(1);
+});
+
 test('a table too large for a phone is refused', async () => {
   const wordy = Array(20).fill('x'.repeat(300));
   const zones = Array.from({ length: 130 }, (_, number) => ({
