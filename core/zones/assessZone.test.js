@@ -84,6 +84,13 @@ test('prices and discounts change on their dates', () => {
   expect(pounds('london-ccz', electric, at('2030-03-04 12:00'))).toBe(15.75);
 });
 
+test('an electric car off Auto Pay is told of the discount that it misses', () => {
+  const electric = vehicle('car', 'electric', '2022-01-01');
+  expect(assessZone(zone('london-ccz'), electric, NOON).reason).toBe(
+    'Electric cars get 25% off on Auto Pay. Without it, they pay in full.',
+  );
+});
+
 test('out of hours a zone still applies, but costs nothing', () => {
   expect(
     assessZone(zone('london-ccz'), OLD_DIESEL, at('2027-01-12 19:00')),

@@ -70,6 +70,11 @@ const describeDiscount = ({
 }) =>
   `${capitalise(fuelType)} ${CATEGORY_PLURALS[vehicleCategory]} get ${percentOff}% off${autoPayOnly ? ' on Auto Pay' : ''}.`;
 
+function describeMissedDiscount(zone, vehicle, date) {
+  const missed = findDiscount(zone, { ...vehicle, autoPay: true }, date);
+  return missed && `${describeDiscount(missed)} Without it, they pay in full.`;
+}
+
 /** Age alone is not enough, so this is a doubt and never an exemption. */
 const mayBeExemptByAge = ({ mayExemptFromAge }, vehicle, date) =>
   Boolean(mayExemptFromAge && vehicle?.firstUsedDate) &&
@@ -113,7 +118,9 @@ export function tariffOn(zone, vehicle, date) {
     penaltyPence: rule.penaltyPence ?? zone.penaltyPence,
     isUnconfirmed: rule.isCompliant === null || mayBeExempt,
     reason: [
-      discount ? describeDiscount(discount) : rule.reason,
+      discount
+        ? describeDiscount(discount)
+        : (describeMissedDiscount(zone, vehicle, date) ?? rule.reason),
       rule.note,
       mayBeExempt &&
         `At ${zone.mayExemptFromAge} years old it is exempt if it is in its original state.`,

@@ -1,14 +1,17 @@
 import { array, object } from 'yup';
 import { routeVisits } from '@zoneahead/core/geometry/routeVisits';
 import { momentField } from '@zoneahead/core/schemas/fields';
-import { vehicleFormRules } from '@zoneahead/core/schemas/vehicle';
+import {
+  vehicleChangeRules,
+  vehicleFormRules,
+} from '@zoneahead/core/schemas/vehicle';
 import { priceTrip } from '@zoneahead/core/zones/priceTrip';
 import { answerLines } from './answerLines.js';
 
 const isPoint = point => point?.length === 3 && point.every?.(Number.isFinite);
 
 const schema = object({
-  vehicle: vehicleFormRules.required(),
+  vehicle: vehicleChangeRules.concat(vehicleFormRules).required(),
   departAt: momentField().required(),
   route: array()
     .required()

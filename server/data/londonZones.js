@@ -90,6 +90,7 @@ export const LONDON_ZONES = [
       'Motorcycles and mopeds.',
       'Blue Badge holders who have registered with TfL.',
       'London-licensed black cabs, but not private hire cars.',
+      'Vehicles with nine or more seats can apply for 100% off.',
       'Electric vehicles get a discount, on Auto Pay only.',
       'Residents can apply for 90% off. From March 2027, new applicants need an electric vehicle.',
     ],
