@@ -1,4 +1,4 @@
-import { CLEAN_PETROL, OLD_DIESEL } from '../dev/samples/vehicles.js';
+import { CLEAN_PETROL, OLD_DIESEL, OLD_VAN } from '../dev/samples/vehicles.js';
 import { createAdminClient } from '../server/src/zones/import/adminClient.js';
 import { expect, test } from './support/fixtures.js';
 import { inspectScreen } from './support/inspectScreen.js';
@@ -53,6 +53,8 @@ test('a charged zone gives its price, hours, deadline, penalty and official link
   await expect
     .poll(async () => JSON.stringify(await phone.state()))
     .toContain('https://tfl.gov.uk/modes/driving/pay-to-drive-in-london');
+  await bringToTop(sheet.getByRole('heading', { name: 'The area' }));
+  await inspectScreen(page, 'zone-area');
   await bringToTop(sheet.getByText('Prices as of'));
   await inspectScreen(page, 'zone-small-print');
 });
@@ -83,6 +85,28 @@ test('the directory regroups for another vehicle, and a ban offers no payment', 
   await expect(ulez).toContainText('Nothing to pay');
   await expect(ulez).toContainText('First used in 2019');
   await inspectScreen(page, 'zone-free');
+});
+
+test('each type of zone explains itself to an unconfirmed van', async ({
+  page,
+  phone,
+  driver,
+}) => {
+  await openDirectory({ page, phone, driver }, OLD_VAN);
+  const tour = [
+    ['Dundee', 'Do not enter', 'Check it at vehicleemissionscheck'],
+    ['Bath', '£9Estimate', 'It may not meet Euro 6', 'Mon 18 Jan', 'Class C'],
+    ['Oxford', '£10Estimate', 'Operating until 19:00', '£4 or £10'],
+    ['Durham', '£5Estimate', 'Operating until 02:00 tomorrow'],
+    ['London LEZ', 'Nothing to pay', 'should meet Euro 3', '£100 or £300'],
+  ];
+  for (const [name, ...facts] of tour) {
+    const sheet = await openZone(page, name);
+    for (const fact of facts) await expect(sheet).toContainText(fact);
+    await inspectScreen(page, `zone-van-${name.replace(' ', '-')}`);
+    await button(sheet, 'Close').click();
+    await expect(sheet).toBeHidden();
+  }
 });
 
 test('a bank holiday morning is free until noon, from the cache when offline', async ({

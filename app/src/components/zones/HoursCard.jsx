@@ -1,8 +1,9 @@
+import { capitalise } from '@zoneahead/core/format/words';
 import { outcomeOf } from '@zoneahead/core/zones/assessZone';
 import {
   describeFreeDays,
-  describeHours,
   describeStatus,
+  hoursLines,
 } from '@zoneahead/core/zones/hoursWording';
 import { usePalette } from '../../hooks/usePalette';
 import IconTile from '../common/IconTile';
@@ -30,9 +31,16 @@ export default function HoursCard({ zone, verdict, now }) {
         </Column>
       </Row>
       <WeekChart zone={zone} now={now} color={usePalette()[tone].solid} />
-      <Words muted kind="detail">
-        {describeHours(zone)}. {freeDays}
-      </Words>
+      <Column gap="xs">
+        <Words kind="detail">
+          {hoursLines(zone).map(capitalise).join('\n')}
+        </Words>
+        {freeDays && (
+          <Words muted kind="detail">
+            {freeDays}
+          </Words>
+        )}
+      </Column>
     </Panel>
   );
 }

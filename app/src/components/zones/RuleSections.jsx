@@ -25,12 +25,11 @@ function Points({ icon, tone, lines }) {
 
 /** What a zone asks of every driver, whichever vehicle is chosen. */
 export default function RuleSections({ zone, now }) {
-  const { notes, restrictions, exemptions, classLetter } = zone;
+  const { restrictions, exemptions, classLetter } = zone;
   return (
     <>
-      {(notes !== '' || restrictions.length > 0) && (
+      {restrictions.length > 0 && (
         <Section title="Restrictions">
-          {notes ? <Words kind="strong">{notes}</Words> : null}
           <Points icon="information-outline" tone="info" lines={restrictions} />
         </Section>
       )}

@@ -2,6 +2,7 @@ import { useMinute } from '../../hooks/useMinute';
 import LinkButton from '../common/LinkButton';
 import Notice from '../common/Notice';
 import Column from '../layout/Column';
+import AreaSection from './AreaSection';
 import HoursCard from './HoursCard';
 import PayingSection from './PayingSection';
 import RuleSections from './RuleSections';
@@ -32,18 +33,11 @@ export default function ZoneDetails({ zone, vehicle, children }) {
         <HoursCard {...shown} />
       </Column>
       {verdict.applies && <PayingSection {...shown} />}
+      <AreaSection {...shown} />
       <RuleSections {...shown} />
       <Column>
         {officialUrl && (
           <LinkButton label="Check the rules" url={officialUrl} />
-        )}
-        {zone.isSample && (
-          <Notice
-            tone="neutral"
-            icon="vector-polyline-edit"
-            title="Sample outline"
-            message="This boundary is a sketch, not the official one. Don't rely on it on the road."
-          />
         )}
         <SmallPrint zone={zone} />
       </Column>

@@ -33,6 +33,11 @@ function wordsFor(zone, assessment) {
     const price = formatPence(pence);
     return { badge: price, headline: price, subline: 'Estimate for the day' };
   }
+  if (zone.prohibits) {
+    return applies
+      ? { badge: 'Open now', headline: 'Open right now', subline }
+      : { badge: 'Allowed', headline: 'You can enter', subline };
+  }
   return applies
     ? { badge: 'Free now', headline: 'Free right now', subline }
     : { badge: 'Free', headline: 'Nothing to pay', subline };
