@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 52 },
   drive: { minHeight: size.driveTouch },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
