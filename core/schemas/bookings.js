@@ -1,7 +1,7 @@
-import { array, object } from 'yup';
+import { object } from 'yup';
 import { templateFault } from '../bookings/bookingLink.js';
 import { UK_BOUNDS } from '../geometry/uk.js';
-import { idField, numberField, textField } from './fields.js';
+import { idField, listField, numberField, textField } from './fields.js';
 
 const MOST_PARTNERS = 30_000;
 
@@ -35,10 +35,9 @@ function hasUniqueIds(partners, { createError, path }) {
 }
 
 export const partnerListRules = object({
-  partners: array(partner)
+  partners: listField(partner, MOST_PARTNERS)
     .required('List the partners')
     .min(1, 'List at least one partner')
-    .max(MOST_PARTNERS, 'List at most ${max} partners')
     .test('unique', hasUniqueIds),
 }).typeError('Send the list as { "partners": [...] }');
 
