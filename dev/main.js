@@ -19,10 +19,13 @@ function handSettingsToImporter({ env }) {
   writeFileSync(statePath('import.env'), lines.join(''), { mode: 0o600 });
 }
 
+// As in production, a restart of PostgreSQL in mid-job must not end the server.
+process.on('unhandledRejection', error => console.error(error));
+
 await runCommand(async () => {
   const databaseUrl = devDatabaseUrl();
-  await requireFreePort(Number(PREVIEW_PORT), 'PREVIEW_PORT');
-  await requireFreePort(Number(API_PORT), 'API_PORT');
+  await requireFreePort(PREVIEW_PORT, 'PREVIEW_PORT');
+  await requireFreePort(API_PORT, 'API_PORT');
   await ensureDatabase(databaseUrl);
 
   console.log('Starting ZoneAhead…');
@@ -38,6 +41,7 @@ await runCommand(async () => {
   });
   await preview.listen();
 
+  const stopped = untilStopped();
   console.log(`
   Preview     http://${LOOPBACK}:${PREVIEW_PORT}
   Test login  ${TEST_LOGIN.email} / ${TEST_LOGIN.password}
@@ -45,7 +49,7 @@ await runCommand(async () => {
 
 Ctrl-C stops everything.`);
 
-  await untilStopped();
+  await stopped;
   await Promise.all([preview.close(), backend.stop()]);
   process.exit(0);
 });

@@ -28,7 +28,7 @@ export async function startOutage() {
 
 export async function requireFreePort(port, settingName) {
   try {
-    await (await listenOnLoopback(undefined, port)).stop();
+    await (await listenOnLoopback(undefined, Number(port))).stop();
   } catch {
     throw new Error(
       `Port ${port} is not free: stop what is using it, or set ${settingName} to another port.`,

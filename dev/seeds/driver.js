@@ -6,6 +6,10 @@ import {
 import { TEST_LOGIN } from '../testLogin.js';
 
 export async function seedDriver({ url, database }) {
+  // A first start that was interrupted may have left the account half made.
+  await database.query('DELETE FROM users WHERE email = $1', [
+    TEST_LOGIN.email,
+  ]);
   const { data } = await axios.post(`${url}/auth/sign-up`, {
     ...TEST_LOGIN,
     name: 'Test Driver',

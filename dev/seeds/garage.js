@@ -17,7 +17,8 @@ export async function seedGarage({ url, clock }) {
     baseURL: url,
     headers: { Authorization: `Bearer ${session.accessToken}` },
   });
-  for (const { reg, insuredDays, ...answers } of VEHICLES) {
+  const { vehicles: held } = (await api.get('/vehicles')).data;
+  for (const { reg, insuredDays, ...answers } of VEHICLES.slice(held.length)) {
     const found = await api.get('/vehicles/lookup', { params: { reg } });
     await api.post('/vehicles', {
       ...found.data,

@@ -45,8 +45,10 @@ const RULES = object({
   ),
 });
 
+export const SETTING_NAMES = Object.keys(RULES.fields);
+
 /** Checks the named variables, or all. DATABASE_URL becomes `databaseUrl`. */
-export function readSettings(env, names = Object.keys(RULES.fields)) {
+export function readSettings(env, names = SETTING_NAMES) {
   const given = names.map(name => [name, env[name] || undefined]);
   try {
     const values = RULES.pick(names).validateSync(Object.fromEntries(given), {

@@ -5,7 +5,7 @@ import compression from 'compression';
 import helmet from 'helmet';
 import { MINUTE_MS, SECOND_MS } from '@zoneahead/core/time/units';
 import { useBodyLimits } from './http/bodyLimits.js';
-import { publishOpenApi } from './http/openApi.js';
+import { publishOpenApi } from './http/openApi/publishOpenApi.js';
 import { requestLog } from './http/requestLog.js';
 import { Database } from './platform/database.js';
 import { withRemedy } from './platform/databaseFaults.js';

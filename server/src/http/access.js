@@ -1,13 +1,20 @@
 // A route needs a signed-in driver unless it is marked here.
-import { createParamDecorator, SetMetadata } from '@nestjs/common';
+import {
+  applyDecorators,
+  createParamDecorator,
+  SetMetadata,
+} from '@nestjs/common';
+import { ApiSecurity } from '@nestjs/swagger';
 
 export const AUDIENCE = 'audience';
 export const RATE_RULE = 'rateRule';
 
-export const Public = () => SetMetadata(AUDIENCE, 'public');
+export const Public = () =>
+  applyDecorators(SetMetadata(AUDIENCE, 'public'), ApiSecurity({}));
 
 /** Needs ADMIN_TOKEN as the bearer token. */
-export const AdminOnly = () => SetMetadata(AUDIENCE, 'admin');
+export const AdminOnly = () =>
+  applyDecorators(SetMetadata(AUDIENCE, 'admin'), ApiSecurity('admin'));
 
 /**
  * Replaces the general limit with a `{ name, tries, seconds }` rule, or with

@@ -1,12 +1,13 @@
 // Route parameters that are checked against yup rules and listed in OpenAPI.
 import { Body, Param, Query } from '@nestjs/common';
 import { ApiBody, ApiParam, ApiQuery } from '@nestjs/swagger';
-import { convertSchema } from '@sodaru/yup-to-json-schema';
 import { ValidationError } from 'yup';
 import { idField } from '@zoneahead/core/schemas/fields';
+import { toJsonSchema } from './openApi/jsonSchema.js';
 import { Refusal } from './refusal.js';
 
 const MOST_FAULTS_NAMED = 20;
+const LONG_LIST = 1000;
 
 // yup's own message for a wrong type prints the whole value back.
 const wordFault = ({ type, message, params }) =>
@@ -24,10 +25,20 @@ function toRefusal(error) {
   return new Refusal(400, 'invalid', `${field}: ${message}`, { fields });
 }
 
+// Gathering every fault of a long list would overflow yup's stack.
+const holdsLongList = value =>
+  Object.values(Object(value)).some(
+    field => Array.isArray(field) && field.length > LONG_LIST,
+  );
+
 /** The clean value without unknown keys, or a 400 that names the fields. */
 export function checkInput(rules, value) {
   try {
-    return rules.validateSync(value, { abortEarly: false, stripUnknown: true });
+    return rules.validateSync(value, {
+      abortEarly: holdsLongList(value),
+      stripUnknown: true,
+      disableStackTrace: true,
+    });
   } catch (error) {
     throw ValidationError.isError(error) ? toRefusal(error) : error;
   }
@@ -43,11 +54,11 @@ const documented = (parameter, notes) => (target, method, position) => {
 
 export const ValidBody = rules =>
   documented(Body(pipeFor(rules.required('Send a JSON body'))), [
-    ApiBody({ schema: convertSchema(rules) }),
+    ApiBody({ schema: toJsonSchema(rules) }),
   ]);
 
 export function ValidQuery(rules) {
-  const { properties, required = [] } = convertSchema(rules);
+  const { properties, required = [] } = toJsonSchema(rules);
   const notes = Object.entries(properties).map(([name, schema]) =>
     ApiQuery({ name, schema, required: required.includes(name) }),
   );

@@ -8,7 +8,7 @@ import {
   Query,
   Res,
 } from '@nestjs/common';
-import { ApiExcludeController } from '@nestjs/swagger';
+import { ApiParam, ApiQuery } from '@nestjs/swagger';
 import {
   linkRules,
   newcomerRules,
@@ -32,7 +32,6 @@ function pageFor(path, { token, referralCode }) {
 
 @Controller()
 @Public()
-@ApiExcludeController()
 @Dependencies(SETTINGS)
 export class LinksController {
   constructor(settings) {
@@ -41,8 +40,13 @@ export class LinksController {
 
   // It never looks the token up, so a mail scanner's visit uses nothing.
   @Get('open/:path')
-  @Header('Cache-Control', 'no-store')
   @Header('X-Robots-Tag', 'noindex')
+  @ApiParam({
+    name: 'path',
+    enum: ['join', ...Object.keys(PROOF_LIFE_MINUTES)],
+  })
+  @ApiQuery({ name: 'token', type: String, required: false })
+  @ApiQuery({ name: 'referralCode', type: String, required: false })
   @Bind(Param('path'), Query(), Res({ passthrough: true }))
   open(path, query, response) {
     const page = pageFor(path, query);

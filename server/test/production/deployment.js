@@ -2,6 +2,7 @@ import pg from 'pg';
 import { createScratchDatabase } from '../../../dev/backend/databases.js';
 import { startStandIns } from '../../../dev/backend/startStandIns.js';
 import { Database } from '../../src/platform/database.js';
+import { Jobs } from '../../src/platform/jobs.js';
 import { readSettings } from '../../src/settings.js';
 import { withCallers } from '../callers.js';
 import { startDatabaseRelay } from './databaseRelay.js';
@@ -28,6 +29,18 @@ export function useDeployment(standIns = {}) {
       const [, url] = await instance.printed(/"url":"(.+?)"/);
       const settings = readSettings(env);
       return withCallers(Object.assign(instance, { url, env, settings }));
+    },
+
+    /** Queues a job, and gives its state once that is one of `states`. */
+    async runJob(name, states = ['completed', 'failed']) {
+      const id = await until(() => new Jobs(site.database).send(name));
+      const { state } = await until(() =>
+        site.database.row(
+          'SELECT state FROM pgboss.job WHERE id = $1 AND state = ANY($2)',
+          [id, states],
+        ),
+      );
+      return state;
     },
 
     /**

@@ -49,6 +49,7 @@ const INPUTS = {
     },
   }),
 
+  'GET /admin/feedback': () => ({ query: { limit: 2 } }),
   'POST /admin/partners': () => ({
     body: { partners: samplePartners().slice(0, 2) },
   }),
@@ -92,6 +93,7 @@ const INPUTS = {
   'POST /trips': ({ vehicleId }) => ({
     body: { ...tripBody(), vehicleId, via: ['A23'] },
   }),
+  'GET /trips': () => ({ query: { withRoutes: true } }),
   'GET /trips/:id': ({ tripId }) => ({ id: tripId }),
   'PATCH /trips/:id': ({ tripId }) => ({
     id: tripId,
@@ -108,6 +110,12 @@ const INPUTS = {
   'POST /fuel/search': searchAround,
   'POST /partners/search': searchAround,
 };
+
+export const ROUTES_WITH_INPUT = Object.keys(INPUTS);
+
+/** After a good request to one of these, others would fail for the same driver. */
+export const usesDriverUp = route =>
+  /sign-out|\/email|delete|PATCH \/trips/i.test(route);
 
 /** The `{ api, route, id, query, body }` of a busy driver's or the admin's request. */
 export async function goodRequest(route, { site, server, driver }) {

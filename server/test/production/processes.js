@@ -5,6 +5,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 const { scripts } = JSON.parse(readFileSync('package.json', 'utf8'));
 const PATIENCE_MS = 150_000;
+// A developer's database password may be in PGPASSWORD or ~/.pgpass.
+const { PATH, HOME, PGPASSWORD } = process.env;
 
 /** Polls until `check` gives something, and gives that. */
 export async function until(check) {
@@ -18,7 +20,7 @@ export async function until(check) {
 
 /**
  * Gives a test file `run(script, env, args)`, which starts one of package.json's
- * scripts with nothing in its environment but `env`.
+ * scripts with no settings but those in `env`.
  */
 export function useScripts() {
   const started = [];
@@ -26,7 +28,9 @@ export function useScripts() {
 
   return function run(script, env, args = []) {
     const [, ...nodeArgs] = scripts[script].split(' ');
-    const child = spawn(process.execPath, [...nodeArgs, ...args], { env });
+    const child = spawn(process.execPath, [...nodeArgs, ...args], {
+      env: { PATH, HOME, PGPASSWORD, ...env },
+    });
     const running = {
       output: '',
       ended: once(child, 'close').then(([code]) => {

@@ -7,7 +7,6 @@ import { OLD_DIESEL } from '../../../dev/samples/vehicles.js';
 import { startDvsa } from '../../../dev/standIns/dvsa/startDvsa.js';
 import { startFuelFinder } from '../../../dev/standIns/fuelFinder/startFuelFinder.js';
 import { REFRESH_JOB } from '../../src/fuel/fuel.service.js';
-import { Jobs } from '../../src/platform/jobs.js';
 import { CAMDEN, TESTED_PLATE } from '../busyDriver.js';
 import { useDeployment } from './deployment.js';
 import { until } from './processes.js';
@@ -22,8 +21,6 @@ beforeAll(async () => {
 
 const count = async rows =>
   (await site.database.row(`SELECT count(*)::int FROM ${rows}`)).count;
-
-const sendJob = name => new Jobs(site.database).send(name);
 
 /** Feedback has no id of its own, so only its key stops a repeat being stored. */
 const write = (instance, { accessToken }, key) =>
@@ -40,6 +37,27 @@ async function storedKeys({ user }) {
   );
   return rows.map(({ comment }) => comment);
 }
+
+test('an instance will not start on a database that lacks a migration', async () => {
+  const rename = name =>
+    site.database.query(`UPDATE migrations SET name = ${name} WHERE id = 1`);
+  await rename('upper(name)');
+  expect(await site.run('start').ended).toEqual({
+    code: 1,
+    output: 'The database is not up to date: run "npm run migrate".\n',
+  });
+  await rename('lower(name)');
+});
+
+test('instances share a rate limit, and by default trust no proxy', async () => {
+  for (const [place, instance] of [first, second].entries()) {
+    await instance
+      .anonymous()
+      .get('/zones')
+      .set('X-Forwarded-For', `192.0.2.${place}`);
+  }
+  expect(await count('rate_limits WHERE points = 2')).toBe(1);
+});
 
 test('without its database an instance is alive but not ready, until it returns', async () => {
   const { api } = await first.signUp();
@@ -99,7 +117,7 @@ test('a job cut off from the database stops no instance, and its next run counts
 
   // This skips the minute's wait for the next round.
   await site.database.query("UPDATE vehicles SET next_refresh_at = 'epoch'");
-  await sendJob('mot-refresh');
+  await site.runJob('mot-refresh');
   const { tests } = (await api.get(`/vehicles/lookup?reg=${TESTED_PLATE}`))
     .body;
   expect(await until(() => count('mot_tests'))).toBe(tests.length);
@@ -107,21 +125,19 @@ test('a job cut off from the database stops no instance, and its next run counts
 });
 
 test('a fuel refresh whose connection PostgreSQL ends keeps the old prices', async () => {
-  await sendJob(REFRESH_JOB);
-  const stations = await until(() => count('fuel_stations'));
-  const runs = state =>
-    count(`pgboss.job WHERE name = '${REFRESH_JOB}' AND state = '${state}'`);
+  await site.runJob(REFRESH_JOB);
+  const stations = await count('fuel_stations');
+  expect(stations).toBeGreaterThan(0);
 
-  await site.midWrite(
+  const state = await site.midWrite(
     'fuel_stations',
-    () => sendJob(REFRESH_JOB),
+    () => site.runJob(REFRESH_JOB),
     pid => site.database.query('SELECT pg_terminate_backend($1)', [pid]),
   );
-  await until(() => runs('failed'));
+  expect(state).toBe('failed');
   expect(await count('fuel_stations')).toBe(stations);
 
-  await sendJob(REFRESH_JOB);
-  await until(async () => (await runs('completed')) === 2);
+  expect(await site.runJob(REFRESH_JOB)).toBe('completed');
   expect(await count('fuel_stations')).toBe(stations);
 });
 
