@@ -1,60 +1,31 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { formatPence } from '@zoneahead/core/format/amounts';
 import { decodeRoute } from '@zoneahead/core/geometry/routeLine';
-import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
-import { brand } from '../../config/palettes';
-import { radius } from '../../config/tokens';
+import { durationOf } from '@zoneahead/core/trips/timedRoute';
 import { useDevice } from '../../hooks/useDevice';
 import { usePalette } from '../../hooks/usePalette';
 import { useZoneAreas } from '../../hooks/useZoneAreas';
-import MapTag from '../nearby/MapTag';
-import PlacePin from '../places/PlacePin';
+import { endMarkers, priceTag } from './routeMarkers';
 
 const FIRST_ZOOM = 11;
-const PADDING = { top: 44, right: 24, bottom: 24, left: 24 };
+const PADDING = { top: 8, right: 0, bottom: 0, left: 0 };
 
 const usePoints = route => {
   const routePolyline = route?.routePolyline ?? '';
   return useMemo(() => decodeRoute(routePolyline), [routePolyline]);
 };
 
-const endMarkers = points => [
-  {
-    ...points[0],
-    id: 'start',
-    label: 'Start',
-    view: <View style={styles.start} />,
-  },
-  {
-    ...points[points.length - 1],
-    id: 'end',
-    label: 'Destination',
-    anchor: 'bottom',
-    view: <PlacePin />,
-  },
-];
-
-/** A route's price, pinned midway along the part that its rival does not share. */
-function priceTag(route, points, rivalPoints, isChosen) {
-  const keyOf = ({ lat, lng }) => `${lat},${lng}`;
-  const shared = new Set(rivalPoints.map(keyOf));
-  const own = points.filter(point => !shared.has(keyOf(point)));
-  const text = route.prohibited.length
-    ? 'Banned'
-    : formatPence(route.totalPence) + (hasUnpricedFees(route) ? '+' : '');
-  return {
-    ...(own[Math.floor(own.length / 2)] ?? points[0]),
-    id: `${isChosen ? 'chosen' : 'other'}/${text}`,
-    label: `${isChosen ? 'This' : 'Other'} route: ${text}`,
-    anchor: 'bottom',
-    zIndex: isChosen ? 2 : 1,
-    view: <MapTag text={text} isChosen={isChosen} />,
-  };
+/** A zone round the whole trip would tint the whole map, and hide the others. */
+function hitsWorthDrawing(trip, otherRoute) {
+  const hits = [...(otherRoute?.zoneHits ?? []), ...trip.zoneHits];
+  const allRound = trip.visits
+    .filter(({ enterS, exitS }) => enterS === 0 && exitS === durationOf(trip))
+    .map(({ zoneId }) => zoneId);
+  const crossed = hits.filter(({ zoneId }) => !allRound.includes(zoneId));
+  return crossed.length ? crossed : hits;
 }
 
 /** The trip's route over its zones, with `otherRoute` dashed beneath it. */
-export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
+export default function RouteCanvas({ trip, otherRoute, isStill, style }) {
   const { MapCanvas } = useDevice();
   const palette = usePalette();
   const [zoom, setZoom] = useState(FIRST_ZOOM);
@@ -62,7 +33,7 @@ export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
   const otherPoints = usePoints(otherRoute);
 
   const ownOutcomes = useMemo(() => {
-    const hits = [...(otherRoute?.zoneHits ?? []), ...trip.zoneHits];
+    const hits = hitsWorthDrawing(trip, otherRoute);
     return Object.fromEntries(hits.map(hit => [hit.zoneId, hit.outcome]));
   }, [trip, otherRoute]);
   const areas = useZoneAreas({
@@ -91,14 +62,14 @@ export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
   const markers = useMemo(
     () =>
       endMarkers(points).concat(
-        otherRoute
+        otherRoute && !isStill
           ? [
               priceTag(otherRoute, otherPoints, points, false),
               priceTag(trip, points, otherPoints, true),
             ]
           : [],
       ),
-    [trip, otherRoute, points, otherPoints],
+    [trip, otherRoute, points, otherPoints, isStill],
   );
 
   return (
@@ -110,19 +81,8 @@ export default function RouteCanvas({ trip, otherRoute, ...canvas }) {
       markers={markers}
       onCameraChange={camera => setZoom(camera.zoom)}
       {...drawing}
-      {...canvas}
+      isStill={isStill}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  start: {
-    width: 18,
-    height: 18,
-    borderRadius: radius.round,
-    borderWidth: 5,
-    borderColor: brand.navy,
-    backgroundColor: brand.white,
-    boxShadow: `0 0 0 2px ${brand.white}`,
-  },
-});
