@@ -151,7 +151,10 @@ test('expired, new, recalled and historic vehicles each say so', async ({
   await inspectScreen(page, 'home-unusual');
 });
 
-test('Home draws only the cards near the screen', async ({ page, driver }) => {
+test('of 50 vehicles, only the cards near the screen are drawn', async ({
+  page,
+  driver,
+}) => {
   await Promise.all(
     Array.from({ length: 50 }, (_, n) =>
       addVehicle(driver, { ...CLEAN_PETROL, registration: `FLT${n}` }),
@@ -160,6 +163,17 @@ test('Home draws only the cards near the screen', async ({ page, driver }) => {
   await signIn(page, driver);
   await expect(cards(page).first()).toBeVisible();
   expect(await cards(page).count()).toBeLessThan(15);
+
+  await openTab(page, 'Garage');
+  await cardFor(page, 'Petrol').first().click();
+  await expect(button(page, 'Book MOT')).toBeVisible();
+  expect(await page.getByText(/^FLT/).count()).toBeLessThan(30);
+  await backToHome(page);
+  await expect(cards(page).first()).toBeInViewport();
+  await inspectScreen(page, 'home-fleet');
+  await button(page, 'Drive another vehicle').click();
+  await button(page, 'Show all 50 vehicles').click();
+  await expect(page.getByRole('radio')).toHaveCount(50);
 });
 
 // Otherwise the fifty would queue for DVSA ahead of the next test's vehicles.

@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/tokens';
 import { useFootRoom } from '../../hooks/useFootRoom';
@@ -6,9 +8,33 @@ import { useGarageRefresh } from '../../hooks/useGarageLoad';
 
 // A card that becomes urgent moves up, and must not drag the page with it.
 const STAY_PUT = { disabled: true };
+const AT_A_GLIMPSE = { minimumViewTime: 0 };
+
+// A hidden list measures every card as no height, and would draw them all. So
+// behind another screen it ends just past the furthest card that was seen.
+function useCutWhileHidden(data) {
+  const furthest = useRef(0);
+  const [lastSeen, setLastSeen] = useState(Infinity);
+  useFocusEffect(
+    useCallback(() => {
+      setLastSeen(Infinity);
+      return () => setLastSeen(furthest.current);
+    }, []),
+  );
+  return {
+    data: lastSeen < data.length ? data.slice(0, lastSeen + 2) : data,
+    viewabilityConfig: AT_A_GLIMPSE,
+    onViewableItemsChanged({ viewableItems }) {
+      furthest.current = Math.max(
+        furthest.current,
+        ...viewableItems.map(({ index }) => index),
+      );
+    },
+  };
+}
 
 /** A list with a card for each vehicle, which refreshes when pulled. */
-export default function VehicleFeed({ renderCard, empty, ...list }) {
+export default function VehicleFeed({ data, renderCard, empty, ...list }) {
   const refresh = useGarageRefresh();
   return (
     <FlashList
@@ -20,6 +46,7 @@ export default function VehicleFeed({ renderCard, empty, ...list }) {
       maintainVisibleContentPosition={STAY_PUT}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
+      {...useCutWhileHidden(data)}
       {...list}
     />
   );

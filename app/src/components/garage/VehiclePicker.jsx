@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { formatRegistration } from '@zoneahead/core/format/registration';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { useGarage } from '../../hooks/useGarage';
@@ -8,17 +9,24 @@ import MenuRow from '../common/MenuRow';
 import RowGroup from '../common/RowGroup';
 import Words from '../common/Words';
 import Sheet from '../layout/Sheet';
+import ShowMore from './ShowMore';
 import { CATEGORY_ICONS } from './vehicleLooks';
+
+const VEHICLES_AT_FIRST = 8;
 
 /** `value` is a vehicle's id. A pick calls `onChange(id)`, then `onClose()`. */
 export default function VehiclePicker({ value, onChange, onClose }) {
   const navigation = useNavigation();
   const { vehicles } = useGarage();
+  const [isWhole, setIsWhole] = useState(false);
+  const shown = vehicles.filter(
+    ({ id }, n) => isWhole || n < VEHICLES_AT_FIRST || id === value,
+  );
   return (
     <Sheet title="Choose a vehicle" onClose={onClose}>
       {vehicles.length ? (
         <RowGroup role="radiogroup" aria-label="Vehicle">
-          {vehicles.map(vehicle => (
+          {shown.map(vehicle => (
             <MenuRow
               key={vehicle.id}
               role="radio"
@@ -46,6 +54,12 @@ export default function VehiclePicker({ value, onChange, onClose }) {
           Charges depend on what you drive. Add your vehicle to see its own
           prices.
         </Words>
+      )}
+      {shown.length < vehicles.length && (
+        <ShowMore
+          label={`Show all ${vehicles.length} vehicles`}
+          onPress={() => setIsWhole(true)}
+        />
       )}
       <ActionButton
         label="Add a vehicle"
