@@ -1,6 +1,12 @@
-import { array, boolean, object, string } from 'yup';
+import { boolean, object, string } from 'yup';
 import { CATEGORIES, FUEL_TYPES } from '../vehicles/kinds.js';
-import { dateField, idField, textField, wholeNumberField } from './fields.js';
+import {
+  dateField,
+  idField,
+  listField,
+  textField,
+  wholeNumberField,
+} from './fields.js';
 
 const MOST_EXEMPTIONS = 500;
 
@@ -52,7 +58,7 @@ export const vehicleFormRules = ownerAnswerRules.shape({
 
 const withSettings = vehicleFormRules.shape({
   autoPay: flag(),
-  exemptZoneIds: array(textField(80).required()).max(MOST_EXEMPTIONS),
+  exemptZoneIds: listField(textField(80).required(), MOST_EXEMPTIONS),
   motReminders: flag(),
   insuranceReminders: flag(),
 });
