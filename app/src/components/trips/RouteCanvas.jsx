@@ -21,7 +21,7 @@ function hitsWorthDrawing(trip, otherRoute) {
     .filter(({ enterS, exitS }) => enterS === 0 && exitS === durationOf(trip))
     .map(({ zoneId }) => zoneId);
   const crossed = hits.filter(({ zoneId }) => !allRound.includes(zoneId));
-  return crossed.length ? crossed : hits;
+  return crossed.some(hit => hit.outcome !== 'free') ? crossed : hits;
 }
 
 /** The trip's route over its zones, with `otherRoute` dashed beneath it. */
