@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { hash, verify } from 'argon2';
+import { hash, verify } from '@node-rs/argon2';
 import { Refusal } from '../http/refusal.js';
 import { PASSWORD_CHANGED } from '../mail/letters.js';
 import { MailService } from '../mail/mail.service.js';
