@@ -9,7 +9,8 @@ import { CLOCK } from '../platform/tokens.js';
 import * as sql from './accounts.sql.js';
 import { createAccount } from './createAccount.js';
 import { lettersPerEmail, PASSWORDS_PER_EMAIL } from './limits.js';
-import { hashPassword, PasswordsService } from './passwords.service.js';
+import { hashPassword } from './passwordHashes.js';
+import { PasswordsService } from './passwords.service.js';
 import { ProofsService } from './proofs.service.js';
 import { SessionsService } from './sessions.service.js';
 

@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { hash, verify } from '@node-rs/argon2';
 import { Refusal } from '../http/refusal.js';
 import { PASSWORD_CHANGED } from '../mail/letters.js';
 import { MailService } from '../mail/mail.service.js';
@@ -9,22 +8,10 @@ import { CLOCK } from '../platform/tokens.js';
 import * as sql from './accounts.sql.js';
 import { createAccount } from './createAccount.js';
 import { PASSWORDS_PER_EMAIL } from './limits.js';
+import { hashPassword, isPasswordOf } from './passwordHashes.js';
 import { ProofsService } from './proofs.service.js';
 import { deleteProofsOf } from './proofs.sql.js';
 import { SessionsService } from './sessions.service.js';
-
-// Keyboards differ in how they spell an accented letter.
-const normalised = password => password.normalize('NFKC');
-
-export const hashPassword = password => hash(normalised(password));
-
-async function isPasswordOf(user, password) {
-  if (user?.passwordHash)
-    return verify(user.passwordHash, normalised(password));
-  // The same work as a real check, so the delay does not reveal an account.
-  await hashPassword(password);
-  return false;
-}
 
 const wrongPassword = () =>
   new Refusal(401, 'wrong-password', 'Wrong email or password.');
