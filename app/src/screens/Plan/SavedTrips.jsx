@@ -75,7 +75,8 @@ export default function SavedTrips({ navigation }) {
         data={trips}
         keyExtractor={trip => trip.id}
         renderItem={drawTrip}
-        onEndReached={loadMore}
+        // A list hidden behind a trip has no height, so it is always at its end.
+        onEndReached={() => navigation.isFocused() && loadMore()}
         onEndReachedThreshold={1}
         ListEmptyComponent={drawEmpty()}
         ListFooterComponent={isLoadingMore ? <GhostCards count={1} /> : null}

@@ -22,7 +22,7 @@ const COLUMNS = {
   countyUnitary: 24,
 };
 
-const NEEDED = ['ID', 'LOCAL_TYPE', 'GEOMETRY_X', 'GEOMETRY_Y'];
+const NEEDED = ['ID', 'NAME1', 'LOCAL_TYPE', 'GEOMETRY_X', 'GEOMETRY_Y'];
 
 const LOCAL_TYPES = new Map(
   Object.entries({
@@ -45,9 +45,11 @@ const LOCAL_TYPES = new Map(
 /** Column positions, if this row is a header. */
 function readHeader(cells) {
   const headings = cells.map(nameKey);
-  if (!headings.includes('name1')) return null;
-  const missing = NEEDED.find(name => !headings.includes(nameKey(name)));
-  if (missing) throw new Error(`the header has no ${missing} column.`);
+  const missing = NEEDED.filter(name => !headings.includes(nameKey(name)));
+  if (NEEDED.length - missing.length < 2) return null;
+  if (missing.length) {
+    throw new Error(`the header has no ${missing[0]} column.`);
+  }
   return Object.keys(COLUMNS).map(name => [
     name,
     headings.indexOf(nameKey(name)),
