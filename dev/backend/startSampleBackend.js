@@ -3,6 +3,7 @@ import { seedOnce } from '../seeds/seedOnce.js';
 import { startDvsa } from '../standIns/dvsa/startDvsa.js';
 import { startFuelFinder } from '../standIns/fuelFinder/startFuelFinder.js';
 import { startMail } from '../standIns/mail/startMail.js';
+import { startMapTiles } from '../standIns/mapTiles/startMapTiles.js';
 import { startPartner } from '../standIns/partner/startPartner.js';
 import { startValhalla } from '../standIns/valhalla/startValhalla.js';
 import { controlRoutes } from './controlRoutes.js';
@@ -15,6 +16,7 @@ export const ALL_STAND_INS = {
   fuelFinder: startFuelFinder,
   valhalla: startValhalla,
   partner: startPartner,
+  mapTiles: startMapTiles,
 };
 
 /** The server with every stand-in, the sample data and the control routes. */

@@ -1,0 +1,32 @@
+import { ukTowns } from '../../../server/src/places/import/ukTowns.js';
+import { blobRing } from '../sketch/blob.js';
+import { feature, polygon } from './features.js';
+import { placeLabels } from './placeLabels.js';
+import { roadFeatures } from './roadFeatures.js';
+import { waters } from './waters.js';
+
+// A little wider than the sample car parks and forecourts are scattered.
+const toBlob = ({ name, population, lat, lng }) => ({
+  name,
+  population,
+  centre: [lng, lat],
+  radiusM: Math.round(Math.max(550, 250 + 8.4 * Math.sqrt(population))),
+});
+
+function builtUp(town) {
+  const fromZoom = Math.max(4, Math.ceil(Math.log2(90_000 / town.radiusM)));
+  const corners = Math.round(1.5 * Math.sqrt(town.radiusM));
+  return feature('builtUp', fromZoom, polygon(blobRing(town, corners)));
+}
+
+export function buildScenery(roads) {
+  const towns = ukTowns().map(toBlob);
+  return {
+    features: [
+      ...towns.map(builtUp),
+      ...waters(),
+      ...roadFeatures(roads),
+      ...placeLabels(towns),
+    ],
+  };
+}
