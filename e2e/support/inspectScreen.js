@@ -18,6 +18,9 @@ async function seriousFaults(page) {
     );
 }
 
+export const untilMapsDrawn = page =>
+  expect(page.locator('[data-drawing]:visible')).toHaveCount(0);
+
 async function photograph(page, name) {
   const usual = page.viewportSize();
   for (const width of SCREENSHOT_WIDTHS.split(',').map(Number)) {
@@ -26,6 +29,7 @@ async function photograph(page, name) {
       height: width < 360 ? 640 : usual.height,
     });
     await page.waitForTimeout(SETTLE_MS);
+    await untilMapsDrawn(page);
     await page.screenshot({
       path: join(SCREENSHOT_DIR, `${name}-${width}.png`),
     });
