@@ -66,7 +66,7 @@ test('a zone about to open is a warning, though it is free this minute', async (
   const app = await inCleanCar({ time: '06:55' });
   await app.travel(centre.drive(900, 300));
   expect(app.spoken()).toEqual([
-    expect.stringContaining('Eighteen pounds from 07:00'),
+    expect.stringContaining('Eighteen pounds from 7 a.m.'),
   ]);
 });
 
@@ -90,7 +90,7 @@ test('a zone with no boundary is announced once as not covered', async () => {
     serve: ({ url }) => url === '/zones' && { data: { ...table, zones } },
   });
   await app.travel(roadInto('bristol-caz').drive(900, -300));
-  expect(app.spoken()).toEqual([expect.stringContaining("isn't covered")]);
+  expect(app.spoken()).toEqual([expect.stringContaining('watch for signs')]);
 });
 
 test('lost signal shows at 30 s, is announced once, and its return is told', async () => {

@@ -78,9 +78,9 @@ test('a parked car owes nothing when the hours begin, until it moves', async () 
   const app = await enterCentre({ time: '06:45' });
   await app.travel(centre.stand(-300, 20 * 60));
   expect(app.spoken()).toEqual([
-    expect.stringContaining('Eighteen pounds from 07:00'),
+    expect.stringContaining('Eighteen pounds from 7 a.m.'),
     expect.stringContaining(
-      'now operating. Eighteen pounds if you drive today',
+      'now operating. Eighteen pounds if you drive before 6 p.m.',
     ),
   ]);
   expect(app.owed()).toEqual([]);
@@ -149,6 +149,6 @@ test('a possible entry is owed as one, until more fixes settle it', async () => 
   expect(app.spoken().at(-1)).toMatch(/^You may have entered/);
   expect(reminders(app)[0]).toContain('You may owe');
   await app.travel(centre.drive(-290, -400));
-  expect(app.dues()).toMatchObject([{ isPossible: false }]);
+  expect(app.dues()).toMatchObject([{ doubt: null }]);
   expect(reminders(app)[0]).toContain('Remember to pay');
 });

@@ -1,28 +1,27 @@
-import { formatMetres, formatPence } from '../format/amounts.js';
-import { sayMetres, sayPence } from '../format/speech.js';
+import { formatMetres } from '../format/amounts.js';
+import { sayMetres } from '../format/speech.js';
 import { capitalise } from '../format/words.js';
-import { londonClock } from '../time/london.js';
-import { assessZone } from '../zones/assessZone.js';
-import { chargingDay, isOperatingAt } from '../zones/hours.js';
 import { describeStatus, hoursLines } from '../zones/hoursWording.js';
-import { paymentTerms } from '../zones/payment.js';
 import { bySeriousness } from '../zones/seriousness.js';
-import { opensSoonAt } from './stays.js';
+import { describeCost } from './costWording.js';
+
+// An entry takes a few fixes to confirm, and until then "0 m" would mislead.
+const LEAST_SHOWN_M = 10;
 
 /** For each kind of alert: the banner's lead, and the sentence that is spoken. */
 const SITUATIONS = {
   approach: (name, { distanceM }) => [
-    formatMetres(distanceM),
+    formatMetres(Math.max(distanceM, LEAST_SHOWN_M)),
     `${name} in ${sayMetres(distanceM)}`,
   ],
   entry: (name, { startedInside }) =>
     startedInside
       ? ['In the zone', `You are in the ${name}`]
       : ['Entered', `You have entered the ${name}`],
-  'possible-entry': name => [
-    'You may have entered',
-    `You may have entered the ${name}`,
-  ],
+  'possible-entry': (name, { startedInside }) =>
+    startedInside
+      ? ['You may be inside', `You may be in the ${name}`]
+      : ['You may have entered', `You may have entered the ${name}`],
   'hours-soon': name => ['Starts soon', `The ${name} starts operating soon`],
   'hours-begin': name => ['Now operating', `The ${name} is now operating`],
   'new-day': name => ['New day', `It is a new day in the ${name}`],
@@ -30,72 +29,11 @@ const SITUATIONS = {
 };
 
 const NOT_COVERED = {
-  note: 'Not covered: we have no boundary to warn you with',
-  said: "It isn't covered, so watch for signs",
+  note: "we can't warn you at its edge",
+  said: "we can't warn you at its edge, so watch for signs",
 };
 
-// The car may be standing, and then it owes nothing yet.
-const mayBeParked = ({ kind, startedInside }) =>
-  startedInside || kind === 'hours-begin' || kind === 'new-day';
-
-function describeBan({ penaltyPence, isUnconfirmed }, alert) {
-  const isAhead = ['approach', 'uncovered'].includes(alert.kind);
-  const ruling = `your vehicle ${isUnconfirmed ? 'may be' : 'is'} banned`;
-  return {
-    cost: isAhead ? 'Do not enter' : 'Banned',
-    notes: [penaltyPence && `${formatPence(penaltyPence)} penalty`],
-    said: [
-      isAhead && !isUnconfirmed ? 'do not enter' : ruling,
-      penaltyPence && `the penalty is ${sayPence(penaltyPence)}`,
-    ],
-  };
-}
-
-function describeCharge({ pence, isUnconfirmed }, alert, opensAt, isAutoPaid) {
-  const today = mayBeParked(alert) ? 'if you drive today' : 'today';
-  const when = [
-    opensAt ? `from ${londonClock(opensAt)}` : today,
-    isAutoPaid && 'on Auto Pay',
-  ]
-    .filter(Boolean)
-    .join(', ');
-  return {
-    cost: formatPence(pence),
-    notes: [`Estimate ${when === 'today' ? 'for today' : when}`],
-    said: [`${isUnconfirmed ? 'it may cost ' : ''}${sayPence(pence)} ${when}`],
-  };
-}
-
-// An entry is confirmed a little late, perhaps after the zone has shut.
-const pricingTime = ({ zone, crossedAt }, now) =>
-  isOperatingAt(zone, now) ? now : (crossedAt ?? now);
-
-function describeCost(alert, { vehicle, now, isPaid }) {
-  const { zone } = alert;
-  const opensAt = opensSoonAt(zone, now);
-  const at = opensAt ?? pricingTime(alert, now);
-  const assessment = assessZone(zone, vehicle, at);
-  const { outcome, pence, isUnconfirmed } = assessment;
-  const calm = { outcome: 'free', pence: 0, notes: [] };
-  if (outcome === 'free') {
-    return {
-      ...calm,
-      isQuiet: true,
-      cost: 'No charge',
-      said: ['nothing to pay'],
-    };
-  }
-  if (outcome === 'charge' && isPaid(zone.id, chargingDay(zone, at))) {
-    return { ...calm, cost: 'Paid', said: ['already paid today'] };
-  }
-  const { isAutoPaid } = paymentTerms(zone, vehicle, at);
-  const words =
-    outcome === 'ban'
-      ? describeBan(assessment, alert)
-      : describeCharge(assessment, alert, opensAt, isAutoPaid);
-  if (isUnconfirmed) words.notes.push('vehicle not confirmed');
-  return { outcome, pence, ...words };
-}
+const asSentence = words => capitalise(words).replace(/\.?$/, '.');
 
 function describeAlert(alert, context) {
   const { zone, kind } = alert;
@@ -117,7 +55,7 @@ function describeAlert(alert, context) {
     hours: hoursLines(zone),
     speech: [situation, gap.said, ...said]
       .filter(Boolean)
-      .map(sentence => `${capitalise(sentence)}.`)
+      .map(asSentence)
       .join(' '),
   };
 }
@@ -130,7 +68,7 @@ const canBeAvoided = ({ kind }) => Number(kind === 'approach');
 
 /**
  * Words for the drive machine's alerts, the most serious first. `context` is
- * `{ zones, vehicle, now, isPaid(zoneId, day) }`.
+ * `{ zones, vehicle, now, dueOn(zoneId, day) }`.
  */
 export const describeAlerts = (alerts, context) =>
   alerts
@@ -160,6 +98,6 @@ export const notificationFor = ([first, ...others]) => ({
     ...others.map(headline),
   ]
     .filter(Boolean)
-    .map(sentence => `${sentence}.`)
+    .map(asSentence)
     .join(' '),
 });

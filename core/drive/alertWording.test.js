@@ -11,7 +11,7 @@ const wordsFor = (alerts, context) =>
     zones,
     vehicle: OLD_DIESEL,
     now: TUESDAY,
-    isPaid: () => false,
+    dueOn: () => undefined,
     ...context,
   });
 
@@ -22,17 +22,17 @@ test.each([
     {},
   ],
   [
-    'You may have entered the Congestion Charge zone. Eighteen pounds today.',
+    'You may have entered the Congestion Charge zone. Eighteen pounds if you entered.',
     alert('possible-entry', 'london-ccz'),
     {},
   ],
   [
-    'Congestion Charge zone in 500 metres. Eighteen pounds from 07:00.',
+    'Congestion Charge zone in 500 metres. Eighteen pounds from 7 a.m.',
     alert('approach', 'london-ccz'),
     { now: at('2027-01-12 06:55') },
   ],
   [
-    'Congestion Charge zone in 500 metres. Nothing to pay.',
+    'Congestion Charge zone in 500 metres. Nothing to pay right now.',
     alert('approach', 'london-ccz'),
     { now: at('2027-01-12 18:00') },
   ],
@@ -44,12 +44,32 @@ test.each([
   [
     'You have entered the Congestion Charge zone. Already paid today.',
     alert('entry', 'london-ccz'),
-    { isPaid: (zoneId, day) => day === '2027-01-12' },
+    { dueOn: (zoneId, day) => day === '2027-01-12' && { status: 'paid' } },
   ],
   [
     'You have entered the Ultra Low Emission Zone. It may cost twelve pounds fifty today.',
     alert('entry', 'london-ulez'),
     { vehicle: null },
+  ],
+  [
+    'Congestion Charge zone in 500 metres. Eighteen pounds until 6 p.m., then free.',
+    alert('approach', 'london-ccz'),
+    { now: at('2027-01-12 17:55') },
+  ],
+  [
+    'Congestion Charge zone in 500 metres. Eighteen pounds from midday.',
+    alert('approach', 'london-ccz'),
+    { now: at('2027-03-29 11:55') }, // Easter Monday, a day into summer time
+  ],
+  [
+    'Ultra Low Emission Zone in 500 metres. Twelve pounds fifty from midnight.',
+    alert('approach', 'london-ulez'),
+    { now: at('2027-12-25 23:55') },
+  ],
+  [
+    'You are in the Durham road user charge zone. Five pounds if you drive before 2 a.m.',
+    { ...alert('entry', 'durham-ruc'), startedInside: true },
+    { now: at('2027-01-13 00:30') },
   ],
 ])('says: %s', (speech, raised, context) => {
   expect(wordsFor([raised], context)).toMatchObject([{ speech }]);

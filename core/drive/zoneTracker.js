@@ -11,6 +11,8 @@ import {
 } from './tracking/zoneRecord.js';
 
 const SILENCE_S = 20;
+// Faster than anyone walks, even with the error in a phone's speed.
+const WHEELED_MPS = 4;
 const SHORTLIST_EVERY_M = 1000;
 // A smaller step back is the phone correcting its clock, and fixes soon catch up.
 const CLOCK_SET_BACK_MS = 2 * SECOND_MS;
@@ -25,6 +27,7 @@ export function createZoneTracker(index, saved) {
   let clockAt = memory.changedAt ?? -Infinity;
   let lastFixAt = null;
   let lastMovedAt = null;
+  let lastDroveAt = null;
   let track;
   let watches;
   let gauges;
@@ -95,6 +98,9 @@ export function createZoneTracker(index, saved) {
     follow(fix);
     lastFixAt = fix.time;
     if (car.hasMoved) lastMovedAt = fix.time;
+    if (car.hasMoved && car.isDriving && car.speedMps >= WHEELED_MPS) {
+      lastDroveAt = fix.time;
+    }
 
     if (car.odometerM >= shortlistUntilM) drawUpShortlist(car);
     if (shortlist.length === 0) return events;
@@ -141,7 +147,14 @@ export function createZoneTracker(index, saved) {
         approaching.push({ zoneId, distanceM: reading.distanceM });
       }
     }
-    return { inside, perhapsInside, approaching, lastFixAt, lastMovedAt };
+    return {
+      inside,
+      perhapsInside,
+      approaching,
+      lastFixAt,
+      lastMovedAt,
+      lastDroveAt,
+    };
   }
 
   return { onFix, onTick, finish, standing, save: () => memory };

@@ -19,3 +19,12 @@ export function sayMetres(metres) {
   const km = Math.round(metres / 100) / 10;
   return `${km} ${km === 1 ? 'kilometre' : 'kilometres'}`;
 }
+
+const NAMED_CLOCKS = { '00:00': 'midnight', '12:00': 'midday' };
+
+/** 7 a.m., 6:30 p.m., midday. Nobody says "07:00". */
+export function sayClock(clock) {
+  const [hour, minutes] = clock.split(':');
+  const time = `${hour % 12 || 12}${minutes === '00' ? '' : `:${minutes}`}`;
+  return NAMED_CLOCKS[clock] ?? `${time} ${hour < 12 ? 'a.m.' : 'p.m.'}`;
+}

@@ -12,35 +12,45 @@ function describeCost(judged, now) {
   }
   if (outcome === 'charge') {
     const total = judged.reduce((sum, { pence }) => sum + pence, 0);
-    return `${formatPence(total)} a day to drive (estimate)`;
+    const isUnsure = judged.some(row => row.pence && row.isUnconfirmed);
+    return `${isUnsure ? 'Up to ' : ''}${formatPence(total)} a day to drive (estimate)`;
   }
   const later = judged.find(({ applies }) => applies);
   return later ? describeStatus(later.zone, now) : 'No charge for this vehicle';
 }
 
-/** Two lines on the zones that the driver is in, or else on the nearest. */
+// In London a car is always in some zone, which must not hide the next one.
+const WORTH_NAMING_M = 2000;
+
+function chooseRows(rows) {
+  const inside = rows.filter(({ isInside }) => isInside);
+  if (inside.some(({ applies }) => applies)) return inside;
+  const costly = rows.find(
+    row => row.outcome !== 'free' && row.distanceM <= WORTH_NAMING_M,
+  );
+  if (inside.length && !costly) return inside;
+  const { distanceM } = costly ?? rows[0];
+  return rows.filter(row => !row.isInside && row.distanceM === distanceM);
+}
+
+/** Two lines on the zones that the driver is in, or on the nearest that matters. */
 export function describeAround(rows, vehicle, now) {
   if (!rows.length) {
     return { title: `No zones within ${formatMetres(NEARBY_M)}` };
   }
-  const inside = rows.filter(({ isInside }) => isInside);
-  const [{ zone, distanceM }] = rows;
-  if (!inside.length && !zone.polygon) {
-    const detail = 'Not covered: watch for signs';
+  const judged = chooseRows(
+    rows.map(row => ({ ...row, ...assessZone(row.zone, vehicle, now) })),
+  ).sort((a, b) => bySeriousness(a, b) || b.dailyPence - a.dailyPence);
+  const [{ zone, isInside, distanceM, outcome }] = judged;
+  if (!zone.polygon) {
+    const detail = "We can't warn you of it. Watch for signs.";
     return { zone, title: `${zone.shortName} is nearby`, detail };
   }
-  const judged = (
-    inside.length ? inside : rows.filter(row => row.distanceM === distanceM)
-  )
-    .map(row => ({ ...row, ...assessZone(row.zone, vehicle, now) }))
-    .sort((a, b) => bySeriousness(a, b) || b.dailyPence - a.dailyPence);
   const names = listOf(judged.map(row => row.zone.shortName));
   return {
-    zone: judged[0].zone,
-    outcome: judged[0].outcome,
-    title: inside.length
-      ? `In ${names}`
-      : `${names}, ${formatMetres(distanceM)}`,
+    zone,
+    outcome,
+    title: isInside ? `In ${names}` : `${names}, ${formatMetres(distanceM)}`,
     detail: describeCost(judged, now),
   };
 }

@@ -7,7 +7,7 @@ import {
   selectCurrentDrive,
   selectDriveVehicle,
 } from '../store/slices/drive';
-import { selectIsPaid } from '../store/slices/dues';
+import { selectDueOn } from '../store/slices/dues';
 import { selectPermissions } from '../store/slices/permissions';
 import {
   selectLacksBackground,
@@ -26,7 +26,7 @@ export function useDriveBanner() {
   const context = {
     zones: useSelector(selectZones),
     vehicle: useSelector(selectDriveVehicle),
-    isPaid: useSelector(selectIsPaid),
+    dueOn: useSelector(selectDueOn),
     now: useMinute(),
   };
   const current = banner.map(alert => ({

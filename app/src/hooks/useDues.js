@@ -1,17 +1,13 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { needsPaying, totalAt } from '@zoneahead/core/dues/dues';
+import { describeTotal, sortDues } from '@zoneahead/core/dues/dues';
 import { dueMarked, selectDues } from '../store/slices/dues';
 import { useMinute } from './useMinute';
 
 export function useDues() {
   const dues = useSelector(selectDues);
-  const unpaid = dues.filter(needsPaying);
-  return {
-    dues,
-    unpaid,
-    settled: dues.filter(due => !needsPaying(due)).reverse(),
-    totalPence: totalAt(unpaid, useMinute()),
-  };
+  const now = useMinute();
+  const sorted = sortDues(dues, now);
+  return { dues, ...sorted, total: describeTotal(sorted.payable, now) };
 }
 
 /** Gives `mark(status)`: open, paid or denied. */

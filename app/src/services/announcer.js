@@ -2,6 +2,9 @@ import { notificationFor } from '@zoneahead/core/drive/alertWording';
 
 const LINK = 'zoneahead://map';
 
+// A calm notice must not take the place of a warning in the shade.
+const IDS = { warning: 'zone-alert', calm: 'zone-notice', news: 'drive-news' };
+
 const NEWS = {
   'signal-lost': {
     title: 'No GPS signal',
@@ -17,7 +20,7 @@ const NEWS = {
   },
   forgotten: {
     title: 'Drive mode has ended',
-    body: "You haven't moved for two hours. Start it again before you drive.",
+    body: 'It saw no movement for two hours. Start it again before you drive.',
   },
 };
 
@@ -40,13 +43,11 @@ export function createAnnouncer({ speech, haptics, notifier, appState }) {
       const isFree = outcome === 'free';
       const spoken = alerts.filter(a => !a.isQuiet || settings.speakFreeZones);
       const notice = {
-        id: 'zone-alert',
+        id: isFree ? IDS.calm : IDS.warning,
         ...notificationFor(alerts),
         isUrgent: !isFree,
         isSilent: isFree,
       };
-      // A calm notice must not take the place of a warning in the shade.
-      if (isFree) notice.id = 'zone-notice';
       return sendOnEach([
         () => !isFree && haptics.alert(outcome),
         () => say(spoken.map(alert => alert.speech).join(' '), settings),
@@ -58,8 +59,15 @@ export function createAnnouncer({ speech, haptics, notifier, appState }) {
       const { speech: text, ...notice } = NEWS[kind];
       return sendOnEach([
         () => say(text, settings),
-        () => notify({ id: 'drive-news', ...notice }, settings),
+        () => notify({ id: IDS.news, ...notice }, settings),
       ]);
     },
+
+    /** "500 m" must not linger in the shade once the drive is over. */
+    hush: () =>
+      sendOnEach([
+        () => speech.stop(),
+        ...Object.values(IDS).map(id => () => notifier.cancel(id)),
+      ]),
   };
 }

@@ -16,10 +16,10 @@ export function createDriveSensors(device, { onFix, onTick, onStop, onKept }) {
   async function hold() {
     // The keeper's ticks take over once it runs.
     ownTimer ??= setInterval(() => isKept || onTick(), SECOND_MS);
+    if (isKept) return driveKeeper.update(text);
     // Android refuses a location service to an app without the permission.
     if ((await permissions.check('location')) !== 'granted') return;
     stopWatching ??= watchFromNow(location, { inBackground: true }, onFix);
-    if (isKept) return driveKeeper.update(text);
     await driveKeeper.start({ text, onTick, onStop });
     isKept = true;
   }

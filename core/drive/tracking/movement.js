@@ -10,7 +10,9 @@ const PARKED_AFTER_MS = 3 * MINUTE_MS;
 const PULL_AWAY_M = 20;
 const LONGEST_BURST_S = 2;
 
-const widestDriftM = errorM => Math.max(50, 6 * errorM);
+// A rough first fix that settles on the true position is not movement either.
+const widestDriftM = (errorM, firstErrorM) =>
+  Math.max(50, 6 * errorM, 2 * firstErrorM);
 
 /** Tells real movement from the drift of a standing car's fixes. */
 export function createMovement() {
@@ -18,6 +20,7 @@ export function createMovement() {
   let eastM = 0;
   let northM = 0;
   let strayM = 0;
+  let firstErrorM = 0;
   let burstM = PULL_AWAY_M;
 
   function metresMoved(car) {
@@ -25,7 +28,8 @@ export function createMovement() {
       return car.speedMps * car.gapS;
     }
     const awayM = lengthOf(eastM, northM);
-    const driftM = widestDriftM(car.errorM) + Math.max(strayM, car.doubtM);
+    const driftM =
+      widestDriftM(car.errorM, firstErrorM) + Math.max(strayM, car.doubtM);
     return awayM > driftM ? awayM : null;
   }
 
@@ -48,6 +52,7 @@ export function createMovement() {
     car.movedM = movedM ?? 0;
     if (car.hasMoved || stillSince === null) {
       stillSince = fix.time;
+      firstErrorM = car.errorM;
       eastM = northM = strayM = 0;
     }
     car.isParked = fix.time - stillSince >= PARKED_AFTER_MS;

@@ -3,7 +3,7 @@
 import { MINUTE_MS } from '../../time/units.js';
 import { REFLECTION_M } from './leaps.js';
 
-const QUIET_MS = 30 * MINUTE_MS;
+export const QUIET_MS = 30 * MINUTE_MS;
 const TURNED_BACK_M = 100;
 const FARTHEST_STEP_M = 50;
 

@@ -1,4 +1,4 @@
-import { totalAt } from '@zoneahead/core/dues/dues';
+import { StyleSheet } from 'react-native';
 import { formatDuration, formatPence } from '@zoneahead/core/format/amounts';
 import { formatMoment } from '@zoneahead/core/format/dates';
 import { SECOND_MS } from '@zoneahead/core/time/units';
@@ -12,28 +12,20 @@ import Words from '../common/Words';
 import ZoneRoundel from '../common/ZoneRoundel';
 import DueCard from '../dues/DueCard';
 import Column from '../layout/Column';
+import Row from '../layout/Row';
 import Section from '../layout/Section';
 import Sheet from '../layout/Sheet';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
+import VehicleButton from './VehicleButton';
 
-function headlineFor({ dues, bans, now }) {
-  const open = dues.filter(({ status }) => status === 'open');
-  if (!open.length)
-    return bans.length ? 'A penalty may follow' : 'No zone charges';
-  const total = formatPence(totalAt(open, now));
-  if (open.every(({ bill }) => bill.isAutoPaid)) return `${total} by Auto Pay`;
-  const isSure = open.every(due => !due.isPossible && !due.bill.isUnconfirmed);
-  return `${isSure ? '' : 'Up to '}${total} to pay`;
-}
-
-function BanNotice({ zone, isPossible, isUnconfirmed, penaltyPence }) {
+function BanNotice({ zone, doubt, isUnconfirmed, penaltyPence }) {
   const penalty = penaltyPence
     ? `${formatPence(penaltyPence)} penalty`
     : 'penalty';
   return (
     <Notice
       {...OUTCOME_LOOKS.ban}
-      title={`You ${isPossible ? 'may have driven' : 'drove'} in the ${zone.shortName}`}
+      title={`You ${doubt ? 'may have driven' : 'drove'} in the ${zone.shortName}`}
       message={`This vehicle ${isUnconfirmed ? 'may be' : 'is'} banned there. There is nothing to pay in advance: a ${penalty} may come by post.`}
     />
   );
@@ -69,13 +61,16 @@ export default function DriveSummary() {
       leading={<IconTile icon="flag-checkered" />}
       onClose={summary.close}
     >
-      <Column gap="xs">
-        <Words kind="display">{headlineFor(summary)}</Words>
-        <Words muted>
-          {formatDuration((endedAt - startedAt) / SECOND_MS)}, ending{' '}
-          {formatMoment(endedAt, now)}
-        </Words>
-      </Column>
+      <Row spread wrap>
+        <Column gap="xs" style={styles.headline}>
+          <Words kind="display">{summary.headline}</Words>
+          <Words muted>
+            {formatDuration((endedAt - startedAt) / SECOND_MS)}, ending{' '}
+            {formatMoment(endedAt, now)}
+          </Words>
+        </Column>
+        <VehicleButton onLeave={summary.close} />
+      </Row>
       {summary.wasForgotten && (
         <Notice
           title="Drive mode ended by itself"
@@ -85,11 +80,19 @@ export default function DriveSummary() {
       {bans.map(ban => (
         <BanNotice key={ban.zone.id} {...ban} />
       ))}
+      {summary.unwatched.map(zone => (
+        <Notice
+          key={zone.id}
+          tone="caution"
+          title={`You came near the ${zone.name}`}
+          message="We have no boundary for it, so we can't tell whether you entered. If you passed its signs, it applies to this vehicle."
+        />
+      ))}
       {dues.map(due => (
         <DueCard key={due.id} due={due} />
       ))}
       <ZoneNotes
-        title="Where you are now"
+        title="Where you stopped"
         notes={parkedIn.map(({ zone, advice }) => [
           zone,
           [advice, ...hoursLines(zone)].join('\n'),
@@ -97,13 +100,13 @@ export default function DriveSummary() {
       />
       <ZoneNotes
         title="Entered free of charge"
-        notes={free
-          .filter(({ zone }) => !summary.standingIn.includes(zone.id))
-          .map(({ zone, applies, reason }) => [
-            zone,
-            applies ? 'It was not operating.' : reason,
-          ])}
+        notes={free.map(({ zone, applies, reason }) => [
+          zone,
+          applies ? 'It was not operating.' : reason,
+        ])}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ headline: { flexShrink: 1 } });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { needsPaying, priceAt } from '@zoneahead/core/dues/dues';
+import { isOverdue, needsPaying, priceAt } from '@zoneahead/core/dues/dues';
 import { formatPence } from '@zoneahead/core/format/amounts';
 import { formatDay } from '@zoneahead/core/format/dates';
 import { describePayBy } from '@zoneahead/core/zones/payment';
@@ -21,6 +21,21 @@ const SETTLED = {
   denied: { icon: 'cancel', tone: 'neutral', text: "You didn't enter" },
 };
 
+const DOUBTS = {
+  edge: "You may have entered: GPS couldn't tell for sure.",
+  gap: 'You may owe this: the charging hours began or ended while we had no position.',
+  pace: "We didn't see you reach driving speed. If you were on foot, nothing is owed.",
+};
+
+const caveatsOf = ({ doubt, bill, gainedAutoPay }) =>
+  [
+    DOUBTS[doubt],
+    bill.isUnconfirmed &&
+      'Your vehicle may meet the standard. The payment site will check.',
+    gainedAutoPay &&
+      'Auto Pay covers this only if it was set up before you drove.',
+  ].filter(Boolean);
+
 function Remark({ icon, tone, text, children }) {
   const { ink } = usePalette()[tone];
   return (
@@ -38,23 +53,12 @@ function Remark({ icon, tone, text, children }) {
 
 function OpenDue({ due, now, mark }) {
   const { bill } = due;
-  const isLate = needsPaying(due) && now > bill.payBy;
+  const isLate = isOverdue(due, now);
   return (
     <>
-      {due.isPossible && (
-        <Remark
-          icon="help-circle"
-          tone="neutral"
-          text="You may have entered: GPS couldn't tell for sure."
-        />
-      )}
-      {bill.isUnconfirmed && (
-        <Remark
-          icon="help-circle"
-          tone="neutral"
-          text="Your vehicle may meet the standard. The payment site will check."
-        />
-      )}
+      {caveatsOf(due).map(text => (
+        <Remark key={text} icon="help-circle" tone="neutral" text={text} />
+      ))}
       <Remark
         icon={bill.isAutoPaid ? 'autorenew' : 'clock-alert'}
         tone={isLate ? 'danger' : bill.isAutoPaid ? 'good' : 'caution'}

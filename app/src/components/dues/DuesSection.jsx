@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { countOf, formatPence } from '@zoneahead/core/format/amounts';
+import { countOf } from '@zoneahead/core/format/amounts';
 import { useDues } from '../../hooks/useDues';
 import MenuRow from '../common/MenuRow';
 import RowGroup from '../common/RowGroup';
@@ -11,9 +11,10 @@ const SHOWN_ON_HOME = 3;
 
 export default function DuesSection() {
   const navigation = useNavigation();
-  const { dues, unpaid, totalPence } = useDues();
+  const { dues, payable, overdue, total } = useDues();
   if (!dues.length) return null;
 
+  const unpaid = [...payable, ...overdue];
   const shown = unpaid.slice(0, SHOWN_ON_HOME);
   const hiddenCount = unpaid.length - shown.length;
   const others = dues.length > shown.length && (
@@ -21,7 +22,7 @@ export default function DuesSection() {
       <MenuRow
         icon={hiddenCount ? 'clock-alert' : 'check-circle'}
         tone={hiddenCount ? 'caution' : 'good'}
-        title={hiddenCount ? `${hiddenCount} more to pay` : 'Recent charges'}
+        title={hiddenCount ? `${hiddenCount} more unpaid` : 'Recent charges'}
         detail={
           !hiddenCount &&
           `${countOf(dues.length - shown.length, 'charge')} settled`
@@ -36,9 +37,7 @@ export default function DuesSection() {
     <Section
       title="To pay"
       trailing={
-        unpaid.length > 1 && (
-          <Words kind="title">{formatPence(totalPence)} in all</Words>
-        )
+        payable.length > 1 && <Words kind="title">{total} in all</Words>
       }
     >
       {shown.map(due => (

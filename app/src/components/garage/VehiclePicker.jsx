@@ -14,8 +14,11 @@ import { CATEGORY_ICONS } from './vehicleLooks';
 
 const VEHICLES_AT_FIRST = 8;
 
-/** `value` is a vehicle's id. A pick calls `onChange(id)`, then `onClose()`. */
-export default function VehiclePicker({ value, onChange, onClose }) {
+/**
+ * `value` is a vehicle's id. A pick calls `onChange(id)`, then `onClose()`.
+ * `onLeave` lets a sheet underneath close before Add vehicle opens.
+ */
+export default function VehiclePicker({ value, onChange, onClose, onLeave }) {
   const navigation = useNavigation();
   const { vehicles } = useGarage();
   const [isWhole, setIsWhole] = useState(false);
@@ -67,6 +70,7 @@ export default function VehiclePicker({ value, onChange, onClose }) {
         look="tonal"
         onPress={() => {
           onClose();
+          onLeave?.();
           navigation.navigate('AddVehicle');
         }}
       />

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { formatPence } from '@zoneahead/core/format/amounts';
+import { countOf } from '@zoneahead/core/format/amounts';
 import StateMessage from '../../components/common/StateMessage';
 import Words from '../../components/common/Words';
 import DueCard from '../../components/dues/DueCard';
@@ -17,7 +17,7 @@ const drawDue = ({ item }) => (
 );
 
 export default function ToPay() {
-  const { dues, unpaid, settled, totalPence } = useDues();
+  const { dues, payable, overdue, settled, total } = useDues();
   const paddingBottom = useFootRoom();
   if (!dues.length) {
     return (
@@ -31,10 +31,13 @@ export default function ToPay() {
       </Page>
     );
   }
+  const nothingPayable = overdue.length
+    ? `${countOf(overdue.length, 'charge')} overdue`
+    : 'All settled';
   return (
     <Page fixed title="To pay">
       <FlashList
-        data={[...unpaid, ...settled]}
+        data={[...payable, ...overdue, ...settled]}
         keyExtractor={({ id }) => id}
         renderItem={drawDue}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -42,9 +45,7 @@ export default function ToPay() {
         ListHeaderComponent={
           <Column gap="xs" style={styles.spaced}>
             <Words kind="display">
-              {unpaid.length
-                ? `${formatPence(totalPence)} to pay`
-                : 'All settled'}
+              {payable.length ? `${total} to pay` : nothingPayable}
             </Words>
             <Words muted>
               ZoneAhead never takes payment. Pay on the official site, then mark

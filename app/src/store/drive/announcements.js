@@ -1,11 +1,11 @@
 import { describeAlerts } from '@zoneahead/core/drive/alertWording';
+import { testAlert } from '@zoneahead/core/drive/testAlert';
 import { createAnnouncer } from '../../services/announcer';
 import { selectDriveVehicle } from '../slices/drive';
-import { selectIsPaid } from '../slices/dues';
+import { selectDueOn } from '../slices/dues';
 import { selectPreferences } from '../slices/preferences';
 import { selectProfile } from '../slices/profile';
 import { selectZones } from '../slices/zoneTable';
-import { testAlert } from '@zoneahead/core/drive/testAlert';
 
 const settingsIn = state => ({
   voiceAlerts: selectProfile(state).voiceAlerts,
@@ -19,7 +19,7 @@ export const announceAlerts =
     const described = describeAlerts(alerts, {
       zones: selectZones(state),
       vehicle: selectDriveVehicle(state),
-      isPaid: selectIsPaid(state),
+      dueOn: selectDueOn(state),
       now: clock.now(),
     });
     if (described.length) {

@@ -3,19 +3,26 @@ import { shallowEqual } from 'react-redux';
 import {
   createDriveMachine,
   isForgotten,
+  lastActiveAt,
 } from '@zoneahead/core/drive/driveMachine';
 import { dueFor } from '@zoneahead/core/dues/dues';
+import { assessZone } from '@zoneahead/core/zones/assessZone';
 import { driveEnded } from '../lifecycle';
 import {
   driveProgressed,
+  driveRepriced,
   selectCurrentDrive,
   selectDriveVehicle,
+  selectLatestDrive,
 } from '../slices/drive';
-import { driveRepriced } from '../slices/dues';
 import { positionChanged, selectMetresTo } from '../slices/position';
 import { selectProfile } from '../slices/profile';
 import { selectZoneIndex, selectZones } from '../slices/zoneTable';
 import { announceAlerts, announceNews } from './announcements';
+
+// A drive is stored often, and has no use for the MOT history.
+const withoutHistory = vehicle =>
+  vehicle?.tests?.length ? { ...vehicle, tests: [] } : vehicle;
 
 export function createDriveSession({ store: { dispatch, getState }, clock }) {
   const read = select => select(getState());
@@ -49,14 +56,14 @@ export function createDriveSession({ store: { dispatch, getState }, clock }) {
   function end({ wasForgotten = false } = {}) {
     const at = clock.now();
     const { startedAt, movedAt } = progress();
-    const endedAt = wasForgotten ? (movedAt ?? startedAt) : at;
+    const endedAt = wasForgotten ? lastActiveAt(progress()) : at;
     apply({ ...machine.finish(endedAt), alerts: [], news: null });
-    const { passages, stays } = progress();
-    if (wasForgotten) dispatch(announceNews('forgotten'));
+    const { passages, stays, warned } = progress();
+    const { tripId, vehicleId, pricedFor } = read(selectCurrentDrive);
     dispatch(
       driveEnded({
         at,
-        tripId: read(selectCurrentDrive).tripId,
+        tripId,
         hasMoved: movedAt !== null,
         summary: {
           startedAt,
@@ -64,10 +71,30 @@ export function createDriveSession({ store: { dispatch, getState }, clock }) {
           wasForgotten,
           passages,
           standingIn: Object.keys(stays),
-          vehicleId: read(selectDriveVehicle)?.id ?? null,
+          warnedOf: Object.keys(warned),
+          vehicleId,
+          pricedFor,
         },
       }),
     );
+    if (wasForgotten) dispatch(announceNews('forgotten'));
+  }
+
+  /** Prices the drive, running or just ended, for its vehicle as it now is. */
+  function reprice() {
+    const drive = read(selectLatestDrive);
+    if (!drive) return;
+    const at = clock.now();
+    const record = drive.progress ?? drive;
+    const vehicle = withoutHistory(read(selectDriveVehicle));
+    const dues = duesFor(record.passages);
+    dispatch(driveRepriced({ record, vehicle, dues, at }));
+    if (!machine) return;
+    const nowApplying = read(selectZones)
+      .filter(zone => assessZone(zone, vehicle, at).applies)
+      .filter(zone => !assessZone(zone, drive.pricedFor, at).applies)
+      .map(({ id }) => id);
+    apply(machine.retell(nowApplying, at));
   }
 
   const whileDriving =
@@ -92,15 +119,7 @@ export function createDriveSession({ store: { dispatch, getState }, clock }) {
     }),
     onTick: whileDriving(() => apply(machine.onTick(clock.now()))),
     clearBanner: whileDriving(() => apply(machine.clearBanner(clock.now()))),
-    reprice: whileDriving(() =>
-      dispatch(
-        driveRepriced({
-          progress: progress(),
-          vehicleId: read(selectDriveVehicle)?.id ?? null,
-          dues: duesFor(progress().passages),
-        }),
-      ),
-    ),
+    reprice,
     end: whileDriving(() => end()),
   };
 }

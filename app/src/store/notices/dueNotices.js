@@ -3,13 +3,10 @@ import { remindersFor } from '@zoneahead/core/dues/dueReminders';
 import { needsPaying } from '@zoneahead/core/dues/dues';
 import { selectDues } from '../slices/dues';
 
-const noticesFor = due =>
-  remindersFor(due).map(({ name, ...reminder }) => ({
-    ...reminder,
-    id: `due/${due.id}/${name}`,
-    link: 'zoneahead://to-pay',
-  }));
-
 export const selectDueNotices = createSelector(selectDues, dues =>
-  dues.filter(needsPaying).flatMap(noticesFor),
+  remindersFor(dues.filter(needsPaying)).map(reminder => ({
+    ...reminder,
+    id: `due/${reminder.id}`,
+    link: 'zoneahead://to-pay',
+  })),
 );

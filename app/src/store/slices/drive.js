@@ -1,10 +1,13 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { newDrive } from '@zoneahead/core/drive/driveMachine';
 import { driveEnded, driveStarted } from '../lifecycle';
-import { selectChosenVehicle, selectGarage } from './garage';
+import { selectChosenVehicle, selectVehicle } from './garage';
 import { selectTrip } from './trips';
 
+const latestOf = ({ current, finished }) => current ?? finished;
+
 // `progress` is the drive machine's state, stored so that a killed app resumes.
+// `pricedFor` is a copy of the vehicle, which may leave the garage in mid-drive.
 const slice = createSlice({
   name: 'drive',
   initialState: { current: null, finished: null },
@@ -13,7 +16,14 @@ const slice = createSlice({
       state.current.progress = payload.progress;
     },
     driveVehicleChosen(state, { payload: vehicleId }) {
-      if (state.current) state.current.vehicleId = vehicleId;
+      const drive = latestOf(state);
+      if (drive) drive.vehicleId = vehicleId;
+    },
+    driveRepriced(state, { payload: { vehicle } }) {
+      Object.assign(latestOf(state), {
+        vehicleId: vehicle?.id ?? null,
+        pricedFor: vehicle,
+      });
     },
     summaryClosed(state) {
       state.finished = null;
@@ -22,7 +32,7 @@ const slice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(driveStarted, (state, { payload: { at, ...ids } }) => ({
-        current: { ...ids, progress: newDrive(at) },
+        current: { ...ids, pricedFor: null, progress: newDrive(at) },
         finished: null,
       }))
       .addCase(driveEnded, (state, { payload }) => ({
@@ -31,8 +41,12 @@ const slice = createSlice({
       })),
 });
 
-export const { driveProgressed, driveVehicleChosen, summaryClosed } =
-  slice.actions;
+export const {
+  driveProgressed,
+  driveRepriced,
+  driveVehicleChosen,
+  summaryClosed,
+} = slice.actions;
 
 // The running drive answers these; see watchDrive.
 export const endRequested = createAction('drive/endRequested');
@@ -40,16 +54,21 @@ export const bannerDismissed = createAction('drive/bannerDismissed');
 
 export const selectCurrentDrive = state => state.drive.current;
 export const selectFinishedDrive = state => state.drive.finished;
+export const selectLatestDrive = state => latestOf(state.drive);
 export const selectIsDriving = state => state.drive.current !== null;
 
 /** True until the driver has also closed the drive's summary. */
-export const selectIsBusyWithDrive = state =>
-  selectIsDriving(state) || state.drive.finished !== null;
+export const selectIsBusyWithDrive = state => selectLatestDrive(state) !== null;
 
-/** The vehicle being driven, or else the one that a drive would start with. */
-export const selectDriveVehicle = state =>
-  selectGarage(state).find(({ id }) => id === state.drive.current?.vehicleId) ??
-  selectChosenVehicle(state);
+/** The drive's or its summary's vehicle, or else the one to start with. */
+export function selectDriveVehicle(state) {
+  const drive = selectLatestDrive(state);
+  return (
+    selectVehicle(state, drive?.vehicleId) ??
+    drive?.pricedFor ??
+    selectChosenVehicle(state)
+  );
+}
 
 /** Starts drive mode, for a saved trip if one is given. */
 export const startDrive =

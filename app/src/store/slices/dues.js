@@ -1,15 +1,19 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { FORGOTTEN_AFTER_MS } from '@zoneahead/core/drive/driveMachine';
+import {
+  FORGOTTEN_AFTER_MS,
+  lastActiveAt,
+} from '@zoneahead/core/drive/driveMachine';
 import {
   dueId,
   isLongPast,
+  ownedBy,
   repriced,
   supersedes,
 } from '@zoneahead/core/dues/dues';
 import { MINUTE_MS } from '@zoneahead/core/time/units';
 import { driveEnded } from '../lifecycle';
-import { driveProgressed, selectDriveVehicle } from './drive';
-import { selectGarage } from './garage';
+import { driveProgressed, driveRepriced, selectDriveVehicle } from './drive';
+import { selectChosenVehicle, selectVehicle } from './garage';
 import { selectZones } from './zoneTable';
 
 const TIME_TO_PARK_MS = 10 * MINUTE_MS;
@@ -18,18 +22,35 @@ const ofDrive = (state, startedAt) =>
   Object.values(state).filter(due => due.driveStartedAt === startedAt);
 
 /** Keeps the reminder ahead of a drive, so it still comes if the app is killed. */
-function holdRemindersAhead(state, { startedAt, movedAt }) {
-  const latestEnd = (movedAt ?? startedAt) + FORGOTTEN_AFTER_MS;
+function holdRemindersAhead(state, progress) {
+  const latestEnd = lastActiveAt(progress) + FORGOTTEN_AFTER_MS;
+  const dues = ofDrive(state, progress.startedAt);
+  if (dues.every(({ remindAt }) => remindAt > latestEnd)) return;
+  for (const due of dues) due.remindAt = latestEnd + TIME_TO_PARK_MS;
+}
+
+function remindAfterParking(state, startedAt, parkedAt) {
   for (const due of ofDrive(state, startedAt)) {
-    if (!(due.remindAt > latestEnd)) due.remindAt = latestEnd + TIME_TO_PARK_MS;
+    due.remindAt = Math.min(
+      due.remindAt ?? Infinity,
+      parkedAt + TIME_TO_PARK_MS,
+    );
   }
 }
 
-function add(state, dues, progress) {
-  for (const due of dues) {
-    state[due.id] = { ...due, driveStartedAt: progress.startedAt };
-  }
-  holdRemindersAhead(state, progress);
+/** An earlier drive's due is kept inside, in case this one changes vehicle. */
+function add(state, due, driveStartedAt) {
+  const { earlier = null, ...known } = state[due.id] ?? { driveStartedAt };
+  state[due.id] = {
+    ...due,
+    driveStartedAt,
+    earlier: known.driveStartedAt === driveStartedAt ? earlier : known,
+  };
+}
+
+function withdraw(state, { id, earlier }) {
+  if (earlier) state[id] = earlier;
+  else delete state[id];
 }
 
 const slice = createSlice({
@@ -37,63 +58,80 @@ const slice = createSlice({
   initialState: {},
   reducers: {
     dueMarked(state, { payload: { id, status } }) {
-      state[id].status = status;
+      if (state[id]) state[id].status = status;
     },
-    driveRepriced(state, { payload: { progress, vehicleId, dues } }) {
-      for (const due of ofDrive(state, progress.startedAt)) {
-        if (due.status === 'open' && due.vehicleId !== vehicleId) {
-          delete state[due.id];
-        }
-      }
-      const fresh = dues.filter(({ id }) => !state[id]);
-      add(state, fresh, progress);
-    },
-    oldDuesDropped(state, { payload: now }) {
-      for (const due of Object.values(state)) {
-        if (isLongPast(due, now)) delete state[due.id];
-      }
-    },
+    duesRevised: (state, { payload }) => payload,
   },
   extraReducers: builder =>
     builder
       .addCase(driveProgressed, (state, { payload: { progress, dues } }) => {
-        const fresh = dues.filter(due => supersedes(due, state[due.id]));
-        add(state, fresh, progress);
-      })
-      .addCase(driveEnded, (state, { payload: { summary, at } }) => {
-        for (const due of ofDrive(state, summary?.startedAt)) {
-          due.remindAt = Math.min(due.remindAt, at + TIME_TO_PARK_MS);
+        for (const due of dues) {
+          if (supersedes(due, state[due.id])) {
+            add(state, due, progress.startedAt);
+          }
         }
-      }),
+        if (progress.passages.length) holdRemindersAhead(state, progress);
+      })
+      .addCase(driveRepriced, (state, { payload }) => {
+        const { record, vehicle, dues, at } = payload;
+        for (const due of ofDrive(state, record.startedAt)) {
+          const isOthers = due.vehicleId !== (vehicle?.id ?? null);
+          if (isOthers && due.status === 'open') withdraw(state, due);
+        }
+        for (const due of dues) {
+          const known = state[due.id];
+          // What the driver has said of this very drive stands.
+          const isAnswered = known?.driveStartedAt === record.startedAt;
+          if (!isAnswered && supersedes(due, known) && !isLongPast(due, at)) {
+            add(state, due, record.startedAt);
+          }
+        }
+        if (record.endedAt) remindAfterParking(state, record.startedAt, at);
+        else holdRemindersAhead(state, record);
+      })
+      .addCase(driveEnded, (state, { payload: { summary, at } }) =>
+        remindAfterParking(state, summary?.startedAt, at),
+      ),
 });
 
-export const { dueMarked, driveRepriced, oldDuesDropped } = slice.actions;
+export const { dueMarked } = slice.actions;
 
-const findIn = (list, wanted) => list.find(({ id }) => id === wanted);
+/**
+ * Brings the list up to date with the garage, the prices and the calendar. The
+ * result is stored, since a vehicle or a zone can later be deleted.
+ */
+export const reviseDues =
+  () =>
+  (dispatch, getState, { clock }) => {
+    const state = getState();
+    const now = clock.now();
+    const revised = {};
+    for (const stored of Object.values(state.dues)) {
+      if (isLongPast(stored, now)) continue;
+      // Until a vehicle is added, drives are priced for an assumed one.
+      const due = stored.vehicleId
+        ? stored
+        : ownedBy({ ...stored, earlier: null }, selectChosenVehicle(state));
+      const zone = selectZones(state).find(({ id }) => id === due.zoneId);
+      const vehicle = selectVehicle(state, due.vehicleId);
+      revised[due.id] = repriced(due, zone, vehicle, now);
+    }
+    if (JSON.stringify(revised) !== JSON.stringify(state.dues)) {
+      dispatch(slice.actions.duesRevised(revised));
+    }
+  };
 
-/** Every due at today's prices, the nearest deadline first. */
-export const selectDues = createSelector(
-  [state => state.dues, selectZones, selectGarage],
-  (dues, zones, vehicles) =>
-    Object.values(dues)
-      .map(due =>
-        repriced(
-          due,
-          findIn(zones, due.zoneId),
-          findIn(vehicles, due.vehicleId),
-        ),
-      )
-      .filter(Boolean)
-      .sort(
-        (a, b) => a.bill.payBy - b.bill.payBy || b.bill.pence - a.bill.pence,
-      ),
+/** The nearest deadline comes first. */
+export const selectDues = createSelector([state => state.dues], dues =>
+  Object.values(dues)
+    .filter(({ isWaived }) => !isWaived)
+    .sort((a, b) => a.bill.payBy - b.bill.payBy || b.bill.pence - a.bill.pence),
 );
 
-/** Gives `isPaid(zoneId, day)` for the vehicle being driven. */
-export const selectIsPaid = createSelector(
+/** Gives `dueOn(zoneId, day)` for the vehicle being driven. */
+export const selectDueOn = createSelector(
   [state => state.dues, state => selectDriveVehicle(state)?.id],
-  (dues, vehicleId) => (zoneId, day) =>
-    dues[dueId(vehicleId, zoneId, day)]?.status === 'paid',
+  (dues, vehicleId) => (zoneId, day) => dues[dueId(vehicleId, zoneId, day)],
 );
 
 export default slice.reducer;

@@ -10,8 +10,9 @@ import { selectPermissions } from '../slices/permissions';
 import { selectAccountId, selectSession } from '../slices/session';
 import { onChange } from './onChange';
 
-// Android holds 50 and iOS 64. The rest are added as these are delivered.
-const PHONE_CAP = 50;
+// Android holds 50 and iOS 64, and a drive needs one for its life sign. The
+// rest are added as these are delivered.
+const PHONE_CAP = 49;
 
 const SOURCES = [selectDeadlineNotices, selectDueNotices, selectTripNotices];
 
