@@ -40,7 +40,7 @@ Bradford | Bradford Interchange 53.7912,-1.7497
 Portsmouth | Portsmouth and Southsea 50.7982,-1.0905
 Sheffield | Sheffield Station 53.3780,-1.4622
 Newcastle upon Tyne | Newcastle Central 54.9686,-1.6170
-Glasgow | Glasgow Central 55.8592,-4.2580
+Glasgow | Glasgow Central 55.8592,-4.2580 | Glasgow Queen Street 55.8622,-4.2512
 Edinburgh | Edinburgh Waverley 55.9520,-3.1895 | Haymarket 55.9455,-3.2185
 Dundee | Dundee Station 56.4568,-2.9705
 Aberdeen | Aberdeen Station 57.1435,-2.0982

@@ -1,7 +1,11 @@
 import { ukTowns } from '../../../server/src/places/import/ukTowns.js';
 import { blobRing } from '../sketch/blob.js';
+import { landOf } from './countries.js';
 import { feature, polygon } from './features.js';
+import { parks } from './parks.js';
 import { placeLabels } from './placeLabels.js';
+import { quartersBetween } from './quarters.js';
+import { sampleRivers } from './rivers.js';
 import { roadFeatures } from './roadFeatures.js';
 import { waters } from './waters.js';
 
@@ -22,8 +26,14 @@ function builtUp(town) {
 export function buildScenery(roads) {
   const towns = ukTowns().map(toBlob);
   return {
+    towns,
+    quarters: quartersBetween([
+      ...[...roads, ...sampleRivers()].map(({ points }) => points),
+      ...landOf(['United Kingdom']).coordinates.flat(),
+    ]),
     features: [
       ...towns.map(builtUp),
+      ...parks(),
       ...waters(),
       ...roadFeatures(roads),
       ...placeLabels(towns),

@@ -46,7 +46,7 @@ function townLabel(town, rank, cities) {
   const isSuburb = cities.some(
     city =>
       city.population > population * 4 &&
-      metresApart(city.centre, centre) < city.radiusM * 0.85,
+      metresApart(city.centre, centre) < city.radiusM * 0.92,
   );
   if (isSuburb) {
     return label('district', population > 50_000 ? 9 : 11, name, centre, rank);

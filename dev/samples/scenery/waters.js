@@ -1,4 +1,10 @@
-import { buffer } from '@turf/turf';
+import {
+  buffer,
+  featureCollection,
+  multiPolygon,
+  polygon,
+  union,
+} from '@turf/turf';
 import { readPoints } from '../sketch/notation.js';
 import { bordersBetween, landOf } from './countries.js';
 import { feature, line } from './features.js';
@@ -12,8 +18,19 @@ const COUNTRIES = [
 ];
 const WHOLE_WORLD = readPoints('-85,-180 -85,180 85,180 85,-180 -85,-180');
 
+// The atlas's coast is too coarse here, and leaves Portsmouth's roads at sea.
+const PORTSEA_ISLAND = readPoints(`
+50.846,-1.104 50.828,-1.096 50.812,-1.095 50.808,-1.109 50.798,-1.110 50.789,-1.108 50.782,-1.096 50.778,-1.086
+50.780,-1.068 50.787,-1.035 50.812,-1.041 50.846,-1.040 50.846,-1.104`);
+
 export function waters() {
-  const coasts = landOf(COUNTRIES).coordinates.map(([coast]) => coast);
+  const land = union(
+    featureCollection([
+      multiPolygon(landOf(COUNTRIES).coordinates),
+      polygon([PORTSEA_ISLAND]),
+    ]),
+  );
+  const coasts = land.geometry.coordinates.map(([coast]) => coast);
   return [
     feature('water', 0, {
       type: 'Polygon',

@@ -1,6 +1,7 @@
 import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { pointsOf } from '../../samples/scenery/features.js';
+import { createTownTexture } from '../../samples/scenery/townTexture.js';
 import { indexByPlace } from '../../samples/sketch/plane.js';
 
 export const MOST_ZOOM = 15;
@@ -31,11 +32,12 @@ function tileBox(z, x, y) {
 /** Gives a function from a tile's address to its bytes. */
 export function createTileCutter(scenery) {
   const drawn = indexByPlace(scenery.features, pointsOf);
+  const textureIn = createTownTexture(scenery);
 
   return (z, x, y) => {
     const box = tileBox(z, x, y);
     const layers = {};
-    for (const feature of drawn.within(box)) {
+    for (const feature of [...drawn.within(box), ...textureIn(box, z)]) {
       if (feature.fromZoom <= z) (layers[feature.layer] ??= []).push(feature);
     }
     const cut = Object.entries(layers).map(([name, features]) => [

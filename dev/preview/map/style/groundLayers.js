@@ -20,7 +20,6 @@ export const landLayers = inks => [
     type: 'background',
     paint: { 'background-color': inks.country },
   },
-  fill('uplands', inks.upland, SOFT_EDGED),
   fill('builtUp', inks.town, SOFT_EDGED),
   fill('greens', inks.park),
   fill('buildings', inks.building, { 'fill-outline-color': inks.buildingEdge }),
@@ -29,10 +28,8 @@ export const landLayers = inks => [
 /** These lie over the generated lanes, and so cut them short. */
 export const parkAndWaterLayers = inks => [
   fill('parks', inks.park),
-  stroke('paths', inks.path, { 13: 0.8, 17: 4 }),
   fill('water', inks.water),
   stroke('rivers', inks.water, { 6: 0.6, 12: 2 }),
-  stroke('railways', inks.rail, { 10: 0.6, 14: 1.5, 17: 4 }),
   stroke('borders', inks.border, { 3: 0.6, 10: 1.5 }, DASHED),
   stroke('ferries', inks.waterName, { 7: 0.4, 12: 1 }, DASHED),
 ];

@@ -55,12 +55,10 @@ export function labelLayers(inks) {
   const sized = sizes => ({ 'text-size': byZoom(sizes) });
 
   return [
-    lines('lanes', inks.districtName, 15, sized({ 15: 9.5, 17: 12 })),
     lines('rivers', inks.waterName, 11, ITALIC),
     lines('roads', inks.streetName, 12.5),
     roadNumbers,
     places('water', inks.waterName, ITALIC),
-    places('upland', inks.parkName, ITALIC, 11),
     places('park', inks.parkName),
     places('station', inks.stationName, {
       'icon-image': 'station',

@@ -53,6 +53,6 @@ const lanes = (part, inks, widths, minzoom) =>
   });
 
 export const laneLayers = inks => [
-  lanes('edge', inks, { 10: 0.5, 12: 0.9, 13: 2.8, 15: 7.5, 18: 42 }, 10),
-  lanes('fill', inks, { 13: 1.6, 15: 6, 18: 40 }, 12.8),
+  lanes('edge', inks, { 10: 0.5, 12: 0.9, 13: 3.2, 15: 7.5, 18: 42 }, 10),
+  lanes('fill', inks, { 13: 2.1, 15: 6, 18: 40 }, 12.8),
 ];
