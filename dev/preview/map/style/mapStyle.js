@@ -80,7 +80,7 @@ export const mapStyle = ({ inks, areas, lines }) => ({
     AREA_FILLS,
     ...roadLayers(inks),
     AREA_EDGES,
-    ...lines.map(lineLayer),
     ...labelLayers(inks),
+    ...lines.map(lineLayer),
   ],
 });
