@@ -47,7 +47,7 @@ export function createBoundary({ type, coordinates }) {
   };
 }
 
-function boxAround(parts) {
+export function boxAround(parts) {
   const box = { west: 180, south: 90, east: -180, north: -90 };
   for (const [shell] of parts) {
     for (let i = 0; i < shell.length; i++) {

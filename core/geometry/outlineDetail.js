@@ -1,8 +1,11 @@
 import simplify from 'simplify-js';
+import { boxAround } from './boundary.js';
 
 const ZOOM_STEP = 2;
 const CLOSEST_LEVEL = 16;
 const WORLD_DP = 256;
+const STREET_LEVEL = 12;
+const CITY_WIDE_DEG = 0.3;
 
 const simplified = new WeakMap();
 
@@ -33,4 +36,10 @@ function thin({ coordinates }, level) {
 export function outlineAt(polygon, level) {
   if (!simplified.has(polygon)) simplified.set(polygon, {});
   return (simplified.get(polygon)[level] ??= thin(polygon, level));
+}
+
+/** Whether a map at `level` shows only a corner of a city-wide zone. */
+export function dwarfsScreen(polygon, level) {
+  const { west, east } = boxAround(outlineAt(polygon, level).coordinates);
+  return level >= STREET_LEVEL && east - west > CITY_WIDE_DEG;
 }

@@ -1,7 +1,7 @@
 import { pointToLineDistance } from '@turf/turf';
 import fc from 'fast-check';
 import { pointOffset } from './distance.js';
-import { detailLevel, outlineAt } from './outlineDetail.js';
+import { detailLevel, dwarfsScreen, outlineAt } from './outlineDetail.js';
 
 const CENTRE = { lat: 51.5, lng: -0.12 };
 const EQUATOR_M = 40_075_000;
@@ -54,4 +54,13 @@ test('parts and holes too small to see are left out until the map is close', () 
   expect(ringCounts(8)).toEqual([1]);
   expect(ringCounts(16)).toEqual([2, 1]);
   expect(outlineAt(outline, 8).coordinates[0][0].length).toBeLessThan(30);
+});
+
+test('only a city-wide zone dwarfs the screen, and only from close by', () => {
+  const [city, centre] = [25_000, 3000].map(m =>
+    outlineOf([ringOf(Array(40).fill(m))]),
+  );
+  expect(dwarfsScreen(city, 14)).toBe(true);
+  expect(dwarfsScreen(city, 10)).toBe(false);
+  expect(dwarfsScreen(centre, 16)).toBe(false);
 });

@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { detailLevel, outlineAt } from '@zoneahead/core/geometry/outlineDetail';
+import {
+  detailLevel,
+  dwarfsScreen,
+  outlineAt,
+} from '@zoneahead/core/geometry/outlineDetail';
 import { assessZone } from '@zoneahead/core/zones/assessZone';
 import { bySeriousness } from '@zoneahead/core/zones/seriousness';
 import { ZONE_PAINTS } from '../config/zonePaints';
@@ -26,11 +30,15 @@ function paintAreas(judged, level, paints) {
   return worstFirst
     .filter(zone => zone === worstFirst.find(z => z.polygon === zone.polygon))
     .reverse()
-    .map(({ id, polygon, outcome }) => ({
-      id,
-      polygon: outlineAt(polygon, level),
-      ...paints[outcome],
-    }));
+    .map(({ id, polygon, outcome }) => {
+      const { fill, faintFill, ...edge } = paints[outcome];
+      return {
+        id,
+        polygon: outlineAt(polygon, level),
+        fill: dwarfsScreen(polygon, level) ? faintFill : fill,
+        ...edge,
+      };
+    });
 }
 
 /**
