@@ -1,8 +1,14 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+import { phoneRemote } from './phoneRemote.js';
 
-const { SCREENSHOT_DIR, SCREENSHOT_WIDTHS = '390' } = process.env;
+const {
+  SCREENSHOT_DIR,
+  SCREENSHOT_WIDTHS = '390',
+  SCREENSHOT_HEIGHT,
+  SCREENSHOT_TEXT,
+} = process.env;
 const SETTLE_MS = 400;
 
 async function seriousFaults(page) {
@@ -26,7 +32,7 @@ async function photograph(page, name) {
   for (const width of SCREENSHOT_WIDTHS.split(',').map(Number)) {
     await page.setViewportSize({
       width,
-      height: width < 360 ? 640 : usual.height,
+      height: Number(SCREENSHOT_HEIGHT ?? (width < 360 ? 640 : usual.height)),
     });
     await page.waitForTimeout(SETTLE_MS);
     await untilMapsDrawn(page);
@@ -37,11 +43,23 @@ async function photograph(page, name) {
   await page.setViewportSize(usual);
 }
 
+async function photographLargeText(page, name) {
+  const phone = phoneRemote(page);
+  for (const percent of SCREENSHOT_TEXT.split(',')) {
+    await phone.setTextScale(percent / 100);
+    await photograph(page, `${name}-text${percent}`);
+  }
+  await phone.setTextScale(1);
+}
+
 /**
  * Checks what is on screen with axe, by day and by night. With SCREENSHOT_DIR
- * set it also saves pictures, at each of SCREENSHOT_WIDTHS.
+ * set it also saves pictures, at each of SCREENSHOT_WIDTHS, and again with
+ * text at each percentage in SCREENSHOT_TEXT. A large SCREENSHOT_HEIGHT shows
+ * the whole of a long page.
  */
 export async function inspectScreen(page, name) {
+  if (SCREENSHOT_DIR && SCREENSHOT_TEXT) await photographLargeText(page, name);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     if (SCREENSHOT_DIR) await photograph(page, `${name}-${colorScheme}`);

@@ -6,6 +6,7 @@ const CONTROLS = [
   'setOnline',
   'setActive',
   'setPermission',
+  'setTextScale',
   'openLink',
   'pressStop',
 ];

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { createSimulatedCar } from '../../phone/simulatedCar.js';
 import { createSimulatedPhone } from '../../phone/simulatedPhone.js';
 import { createShiftableClock } from '../../shiftableClock.js';
+import { setTextScale } from '../largeText';
 import BrowserMap from '../map/BrowserMap';
 import BrowserDatePicker from './BrowserDatePicker';
 import BrowserWebPage from './BrowserWebPage';
@@ -42,6 +43,7 @@ export async function createBrowserPhone() {
   });
   return {
     ...phone,
+    setTextScale,
     car: createSimulatedCar(phone),
     /** Sets the phone's clock and the backend's together. */
     async setClock(now) {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { radius, size, space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -12,6 +13,7 @@ import Words from './Words';
 export default function Choices({ label, options, value, onChange, joined }) {
   const styles = useSheet();
   const palette = usePalette();
+  const isBar = !useIsCramped() && joined;
   const isMany = Array.isArray(value);
   const isChosen = option =>
     isMany ? value.includes(option) : value === option;
@@ -22,7 +24,7 @@ export default function Choices({ label, options, value, onChange, joined }) {
     <View
       role={isMany ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={joined ? styles.bar : styles.chips}
+      style={isBar ? styles.bar : styles.chips}
     >
       {options.map(option => {
         const isOn = isChosen(option.value);
@@ -37,7 +39,7 @@ export default function Choices({ label, options, value, onChange, joined }) {
             }
             style={[
               styles.choice,
-              joined ? styles.segment : styles.chip,
+              isBar ? styles.segment : styles.chip,
               isOn && styles.chosen,
             ]}
           >

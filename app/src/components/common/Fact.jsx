@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
+import Column from '../layout/Column';
 import Row from '../layout/Row';
 import Glyph from './Glyph';
 import Words from './Words';
@@ -8,6 +10,16 @@ import Words from './Words';
 /** A label and its value, as a row of a RowGroup. */
 export default function Fact({ icon, label, value, tone }) {
   const palette = usePalette();
+  if (useIsCramped()) {
+    return (
+      <Column accessible gap={null} style={styles.row}>
+        <Words muted>{label}</Words>
+        <Words kind="strong" color={palette[tone]?.ink}>
+          {value}
+        </Words>
+      </Column>
+    );
+  }
   return (
     <Row accessible style={styles.row}>
       {icon && <Glyph name={icon} size={20} color={palette.muted} />}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 import Column from '../layout/Column';
 import Glyph from './Glyph';
@@ -18,10 +19,11 @@ export default function MenuRow({
   ...rest
 }) {
   const palette = usePalette();
+  const hasIcon = !useIsCramped() && icon;
   const Box = rest.onPress ? Tappable : View;
   return (
     <Box style={styles.row} {...rest}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} size={36} />)}
+      {leading ?? (hasIcon && <IconTile icon={icon} tone={tone} size={36} />)}
       <Column fill gap={null}>
         <Words
           kind="rowTitle"

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 import Column from '../layout/Column';
 import Glyph from './Glyph';
@@ -20,17 +21,22 @@ export default function Notice({
   children,
 }) {
   const { soft, onSoft, ink } = usePalette()[tone];
+  const isCramped = useIsCramped();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: soft, borderLeftColor: ink }]}
+      style={[
+        styles.notice,
+        isCramped && styles.stacked,
+        { backgroundColor: soft, borderLeftColor: ink },
+      ]}
     >
       <Glyph
         name={icon ?? ICONS[tone] ?? 'information'}
         size={20}
         color={ink}
       />
-      <Column fill gap="xs">
+      <Column fill={!isCramped} gap="xs">
         {title ? (
           <Words kind="strong" color={onSoft}>
             {title}
@@ -51,4 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     borderLeftWidth: 4,
   },
+  stacked: { flexDirection: 'column' },
 });

@@ -2,6 +2,9 @@ import { Text } from 'react-native-paper';
 import { typeScale } from '../../config/tokens';
 import { usePalette } from '../../hooks/usePalette';
 
+// As in the phones' own apps: small text doubles, and headings grow less.
+const mostGrowth = ({ fontSize }) => Math.min(2, 0.45 + 22 / fontSize);
+
 /** Text in one of the type scale's `kind`s. */
 export default function Words({
   kind = 'body',
@@ -14,7 +17,7 @@ export default function Words({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth(typeScale[kind])}
       style={[
         typeScale[kind],
         { color: color ?? (muted ? palette.muted : palette.text) },
