@@ -21,7 +21,7 @@ const email = textField(254)
   .lowercase()
   .required('Enter your email address')
   .email('Enter an email address like name@example.com')
-  .matches(/\.[^@]+$/, {
+  .matches(/\.[^@.]+$/, {
     message: 'Enter an email address like name@example.com',
     excludeEmptyString: true,
   });

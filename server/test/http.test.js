@@ -27,11 +27,18 @@ test.each(
     ['keyed "constructor"', 400, 'invalid', '{"constructor":1}'],
     ['keyed "__proto__"', 400, 'invalid', '{"a":[{"__proto__":{}}]}'],
     ['deep', 400, 'too-deep', '['.repeat(200_000) + ']'.repeat(200_000)],
+    ['of many values', 413, 'too-large', JSON.stringify(Array(10_001))],
+    [
+      'bracketed only in text',
+      204,
+      undefined,
+      JSON.stringify({ refreshToken: '"['.repeat(40) }),
+    ],
     ['large', 413, 'too-large', GOOD.padEnd(600_000)],
     [
       'Latin-1',
-      400,
-      'unreadable',
+      415,
+      'unsupported',
       Buffer.from('{"refreshToken":"£"}', 'latin1'),
     ],
     [

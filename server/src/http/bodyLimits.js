@@ -1,60 +1,76 @@
 import { isUtf8 } from 'node:buffer';
+import { formatCount } from '@zoneahead/core/format/amounts';
 import { isFromAdmin } from './accessGuard.js';
 import { Refusal } from './refusal.js';
 
-const DRIVER_BODY_LIMIT = '512kb';
-const ADMIN_BODY_LIMIT = '16mb';
+// Parsed, "{}" takes thirty times its size, so values are limited too.
+const DRIVER_LIMITS = { size: '512kb', mostValues: 10_000 };
+const ADMIN_LIMITS = { size: '16mb', mostValues: 2_000_000 };
 const MOST_NESTING = 12;
-// Parsed, a list or object takes some thirty times the room of its brackets.
-const MOST_BRACKETS = 1_000_000;
-const [OPEN_LIST, OPEN_OBJECT] = Buffer.from('[{');
 
-function checkBytes(request, response, bytes, charset) {
-  if (charset === 'utf-8' && !isUtf8(bytes)) {
-    throw new Refusal(400, 'unreadable', 'The body is not valid UTF-8.');
-  }
-  let brackets = 0;
+const [QUOTE, BACKSLASH, COMMA, LIST, LIST_END, OBJECT, OBJECT_END] =
+  Buffer.from('"\\,[]{}');
+
+const notJson = () =>
+  new Refusal(415, 'unsupported', 'Send application/json, in UTF-8.');
+
+/** Runs before the parser, which has no limit but size. */
+function checkStructure(bytes, mostValues) {
+  let depth = 0;
+  let values = 0;
+  let isInText = false;
   for (let at = 0; at < bytes.length; at += 1) {
-    if (bytes[at] === OPEN_LIST || bytes[at] === OPEN_OBJECT) brackets += 1;
+    const byte = bytes[at];
+    if (byte === BACKSLASH) at += 1;
+    else if (byte === QUOTE) isInText = !isInText;
+    else if (isInText) continue;
+    else if (byte === COMMA) values += 1;
+    else if (byte === LIST_END || byte === OBJECT_END) depth -= 1;
+    else if (byte === LIST || byte === OBJECT) {
+      if (depth === MOST_NESTING) {
+        throw new Refusal(400, 'too-deep', `Nest JSON at most ${depth} deep.`);
+      }
+      depth += 1;
+      values += 1;
+    }
   }
-  if (brackets > MOST_BRACKETS) {
-    throw new Refusal(413, 'too-large', 'The body has too many parts.');
+  if (values > mostValues) {
+    const most = formatCount(mostValues);
+    throw new Refusal(413, 'too-large', `Send at most ${most} values.`);
   }
 }
 
-function checkShape(value, depth = 0) {
+const parserOptions = ({ size, mostValues }) => ({
+  limit: size,
+  verify(request, response, bytes, charset) {
+    if (charset !== 'utf-8' || !isUtf8(bytes)) throw notJson();
+    checkStructure(bytes, mostValues);
+  },
+});
+
+/** yup looks fields up by name, and trips on names such as "constructor". */
+function checkKeys(value) {
   if (typeof value !== 'object' || value === null) return;
-  if (depth === MOST_NESTING) {
-    throw new Refusal(400, 'too-deep', `Nest JSON at most ${depth} deep.`);
-  }
-  if (Array.isArray(value)) {
-    return value.forEach(item => checkShape(item, depth + 1));
-  }
+  if (Array.isArray(value)) return value.forEach(checkKeys);
   for (const key of Object.keys(value)) {
-    // yup looks fields up by name, and trips on names such as "constructor".
     if (key in Object.prototype) {
       throw new Refusal(400, 'invalid', `"${key}" is not a field.`);
     }
-    checkShape(value[key], depth + 1);
+    checkKeys(value[key]);
   }
 }
 
-function checkParsed(request, response, next) {
-  if (request.body === undefined && request.get('Content-Length') > 0) {
-    throw new Refusal(415, 'unsupported', 'Send the body as application/json.');
-  }
-  checkShape(request.query);
-  checkShape(request.body);
-  next();
-}
-
-/** Reads JSON bodies. Only the admin token unlocks the larger size. */
+/** Reads JSON bodies. Only the admin token unlocks the larger limits. */
 export function useBodyLimits(app, settings) {
   app.useBodyParser('json', {
-    limit: ADMIN_BODY_LIMIT,
+    ...parserOptions(ADMIN_LIMITS),
     type: request => isFromAdmin(request, settings),
-    verify: checkBytes,
   });
-  app.useBodyParser('json', { limit: DRIVER_BODY_LIMIT, verify: checkBytes });
-  app.use(checkParsed);
+  app.useBodyParser('json', parserOptions(DRIVER_LIMITS));
+  app.use((request, response, next) => {
+    const { query, body } = request;
+    if (!body && request.get('Content-Length') > 0) throw notJson();
+    checkKeys([query, body]);
+    next();
+  });
 }
