@@ -35,8 +35,10 @@ CREATE TABLE vehicles (
 );
 CREATE INDEX ON vehicles (user_id);
 CREATE UNIQUE INDEX ON vehicles (user_id, registration) WHERE deleted_at IS NULL;
-CREATE INDEX ON vehicles ((lookup_status = 'pending'), next_refresh_at)
-  WHERE deleted_at IS NULL;
+CREATE INDEX ON vehicles (next_refresh_at)
+  WHERE deleted_at IS NULL AND lookup_status = 'pending';
+CREATE INDEX ON vehicles (next_refresh_at)
+  WHERE deleted_at IS NULL AND lookup_status <> 'pending';
 
 CREATE TABLE mot_tests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
