@@ -107,6 +107,11 @@ test.each([
     { lat: -1.55, lng: 53.8 },
     { lat: 53.8, lng: -1.55 },
   ],
+  [
+    'position in degrees and minutes',
+    { lat: 53.48, lng: 1.33 },
+    { lat: 53.8, lng: -1.55 },
+  ],
 ])('mends: %s', async (reason, typed, mended) => {
   const { report, station } = await loadSubject(typed);
   expect(station).toMatchObject(mended);
@@ -150,6 +155,13 @@ test.each([
   const { report, station } = await loadSubject(typed);
   expect(station).toBeUndefined();
   expect(report).toContain(`Dropped 1: ${reason}`);
+});
+
+test("drops a station that its town and its district's one other place elsewhere", async () => {
+  const wetherby = { town: 'Wetherby', postcode: 'LS22 6AA' };
+  const neighbour = { ...wetherby, id: 'neighbour', lat: 53.93, lng: -1.39 };
+  expect((await loadSubject(wetherby)).station).toBeDefined();
+  expect((await loadSubject(wetherby, neighbour)).station).toBeUndefined();
 });
 
 test('a forecourt that registered twice keeps its newer prices', async () => {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { parse as parseCsv } from 'csv-parse/sync';
 import express from 'express';
 import fc from 'fast-check';
-import { toArea } from 'postcode';
+import { toArea, toOutcode } from 'postcode';
 import { metresBetween, pointOffset } from '@zoneahead/core/geometry/distance';
 import { listenOnLoopback } from '../../dev/backend/loopback.js';
 import { median } from '../src/fuel/cleaning/values.js';
@@ -43,6 +43,8 @@ async function expectSearchesToMatch(subject, rows) {
 }
 
 describe.each(filesIn('fuel', /\.csv$/))('%s', file => {
+  const typedRows = () =>
+    parseCsv(readFileSync(dataPath('fuel', file)), { columns: true });
   let stations;
   beforeAll(async () => {
     await importPath(server, importFuel, dataPath('fuel', file));
@@ -50,9 +52,7 @@ describe.each(filesIn('fuel', /\.csv$/))('%s', file => {
   });
 
   test('keeps 98% of the stations that list a price', () => {
-    const priced = parseCsv(readFileSync(dataPath('fuel', file)), {
-      columns: true,
-    }).filter(row =>
+    const priced = typedRows().filter(row =>
       ['E10', 'E5', 'B7S'].some(grade => row[`forecourts.fuel_price.${grade}`]),
     );
     expect(stations.length / priced.length).toBeGreaterThan(0.98);
@@ -86,6 +86,43 @@ describe.each(filesIn('fuel', /\.csv$/))('%s', file => {
           towns.every(town => metresBetween(station, town) > townM),
       );
     });
+    expect(astray).toEqual([]);
+  });
+
+  test('has no station far from its postcode district, unless it is remote', () => {
+    const astray = stations.filter(station => {
+      const others = stations.filter(other => other !== station);
+      const district = `${toOutcode(station.postcode)} `;
+      const homeM = Math.min(
+        ...others
+          .filter(other => other.postcode.startsWith(district))
+          .map(other => metresBetween(station, other)),
+      );
+      if (homeM < 20_000 || homeM === Infinity) return false;
+      const nearer = others.filter(o => metresBetween(station, o) < homeM);
+      return nearer.length > 30;
+    });
+    expect(astray).toEqual([]);
+  });
+
+  test('mends a position only to somewhere near its town', () => {
+    const towns = ukTowns();
+    const typedLng = new Map(
+      typedRows().map(row => [
+        row['forecourts.node_id'],
+        Number(row['forecourts.location.longitude']),
+      ]),
+    );
+    const astray = stations
+      .filter(({ siteId, lng }) => lng !== typedLng.get(siteId))
+      .filter(station => {
+        const address = station.address.toLowerCase();
+        const metres = towns
+          .filter(({ name }) => address.endsWith(`, ${name.toLowerCase()}`))
+          .map(town => metresBetween(station, town));
+        // Beyond 100 km, the town is a namesake.
+        return Math.min(...metres) > 25_000 && Math.min(...metres) < 100_000;
+      });
     expect(astray).toEqual([]);
   });
 

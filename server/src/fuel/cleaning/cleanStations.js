@@ -1,6 +1,7 @@
 import { fix } from 'postcode';
 import { formatCount } from '@zoneahead/core/format/amounts';
 import { feedFault } from '../feedFault.js';
+import { addressTownFinder } from './addressTowns.js';
 import { toOsmHours } from './hours.js';
 import { tidyAddress, tidyBrand } from './names.js';
 import { hasPrice, readOffers } from './offers.js';
@@ -12,7 +13,7 @@ import { readNumber } from './values.js';
 const MOST_STATIONS = 100_000;
 const SITE_ID = /^[\w-]{1,100}$/;
 
-function readStation(forecourt, tally) {
+function readStation(forecourt, townsNamedBy, tally) {
   const { siteId, isClosed, isMotorway } = forecourt;
   if (!SITE_ID.test(siteId ?? ''))
     return tally.drop('row without a station id');
@@ -23,6 +24,7 @@ function readStation(forecourt, tally) {
     brand: tidyBrand(forecourt),
     address: tidyAddress(forecourt),
     postcode: fix(String(forecourt.postcode ?? '').trim()),
+    towns: townsNamedBy(forecourt),
     lat: readNumber(forecourt.lat),
     lng: readNumber(forecourt.lng),
     openingHours: toOsmHours(forecourt.days),
@@ -81,8 +83,9 @@ function withoutOldEntries(stations, tally) {
  */
 export async function cleanStations(forecourts, tally) {
   const stations = [];
+  const townsNamedBy = await addressTownFinder();
   for await (const forecourt of forecourts) {
-    const station = readStation(forecourt, tally);
+    const station = readStation(forecourt, townsNamedBy, tally);
     if (station && stations.push(station) > MOST_STATIONS) {
       throw new Error(`There are over ${formatCount(MOST_STATIONS)} stations.`);
     }

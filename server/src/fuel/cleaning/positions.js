@@ -1,7 +1,9 @@
 // Forecourts type their own coordinates. Each pair is checked against where the
-// other stations of its postcode area (LS) and district (LS12) say they are.
+// other stations of its postcode area (LS) and district (LS12) say they are,
+// and then against the towns in its address.
 import Flatbush from 'flatbush';
 import { toArea, toOutcode } from 'postcode';
+import { metresBetween } from '@zoneahead/core/geometry/distance';
 import { isInUkBounds } from '@zoneahead/core/geometry/uk';
 import { toKm } from '../../nearby/flatKm.js';
 
@@ -12,6 +14,7 @@ const NEXT_DOOR_KM = 4;
 const DISTRICT_REACH_KM = 12;
 const WIDEST_DISTRICT_KM = 80;
 const CLEARLY_FURTHER = 3;
+const NEAR_HOME_KM = 11;
 
 /** Gives the distance in km from a point to the nth nearest, `self` apart. */
 function distanceFinder(stations) {
@@ -58,6 +61,23 @@ const readingsOf = ({ lat, lng }) =>
     { lat: lng, lng: -lat, mending: 'latitude and longitude swapped' },
   ].filter(isInUkBounds);
 
+/** 55°50.86' typed as 55.5086. Gives NaN where it would be 60 minutes or more. */
+function fromMinutes(typed) {
+  const fraction = (typed % 1) / 0.6;
+  return Math.abs(fraction) < 1
+    ? Number((Math.trunc(typed) + fraction).toFixed(6))
+    : NaN;
+}
+
+const inMinutes = ({ lat, lng }) => ({
+  lat: fromMinutes(lat),
+  lng: fromMinutes(lng),
+  mending: 'position in degrees and minutes',
+});
+
+const toOwnTown = (point, { towns }) =>
+  Math.min(...towns.map(town => metresBetween(point, town) / 1000));
+
 const fitsClearlyBetter = (reading, other) =>
   reading.areaKm <= other.areaKm &&
   reading.districtKm <= other.districtKm &&
@@ -92,6 +112,36 @@ export function positionJudge(stations) {
     return isAmongStrangers || isOutAtSea;
   }
 
+  const toHome = (reading, station) =>
+    Math.min(toOwnTown(reading, station), toOwnDistrict(reading, station, 1));
+
+  /** Its town and its district both put it elsewhere, and it is not remote. */
+  function isDisowned(reading, station) {
+    const homeKm = toHome(reading, station);
+    const neighboursKm = toAny(reading, station, NEIGHBOURS);
+    const isInAnotherArea = toOwnArea(reading, station, 1) > neighboursKm;
+    return (
+      station.towns.some(
+        town => toOwnDistrict(town, station, 1) < NEAR_HOME_KM,
+      ) &&
+      (homeKm > CLEARLY_FURTHER * neighboursKm ||
+        (isInAnotherArea && homeKm > 2 * NEAR_HOME_KM))
+    );
+  }
+
+  function checkedAgainstHome(best, mirrored, station) {
+    const homeKm = toHome(best, station);
+    if (homeKm < NEAR_HOME_KM) return best;
+    // Only a pair already found to be mistyped is tried as minutes.
+    const better = [mirrored, best.mending && inMinutes(best)].find(
+      other =>
+        other &&
+        isInUkBounds(other) &&
+        toHome(other, station) < Math.min(NEAR_HOME_KM, homeKm / 2),
+    );
+    return better ?? (isDisowned(best, station) ? null : best);
+  }
+
   return station => {
     const [given, mirrored] = readingsOf(station).map(reading => ({
       ...reading,
@@ -102,6 +152,8 @@ export function positionJudge(stations) {
     if (given.areaKm === Infinity) return given;
     const best =
       mirrored && fitsClearlyBetter(mirrored, given) ? mirrored : given;
-    return isAstray(best, station) ? null : best;
+    return isAstray(best, station)
+      ? null
+      : checkedAgainstHome(best, mirrored, station);
   };
 }
