@@ -45,10 +45,35 @@ Edinburgh | Edinburgh Waverley 55.9520,-3.1895 | Haymarket 55.9455,-3.2185
 Dundee | Dundee Station 56.4568,-2.9705
 Aberdeen | Aberdeen Station 57.1435,-2.0982
 Oxford | Oxford Station 51.7535,-1.2700
-Durham | Durham Station 54.7795,-1.5815`,
+Durham | Durham Station 54.7795,-1.5815
+Manchester | Manchester Piccadilly 53.4774,-2.2309
+Leeds | Leeds Station 53.7950,-1.5475
+Liverpool | Liverpool Lime Street 53.4075,-2.9778
+Reading | Reading Station 51.4585,-0.9718
+Cardiff | Cardiff Central 51.4760,-3.1790`,
+
+  airport: `
+London | Heathrow Airport 51.4713,-0.4535 | London City Airport 51.5040,0.0495
+Crawley | Gatwick Airport 51.1565,-0.1610
+Essex | Stansted Airport 51.8890,0.2610
+Luton | Luton Airport 51.8790,-0.3760
+Solihull | Birmingham Airport 52.4525,-1.7335
+Manchester | Manchester Airport 53.3650,-2.2725
+Paisley | Glasgow Airport 55.8640,-4.4320
+Edinburgh | Edinburgh Airport 55.9480,-3.3640`,
+
+  landmark: `
+London | Buckingham Palace 51.5014,-0.1412 | Trafalgar Square 51.5080,-0.1281 | Big Ben 51.5007,-0.1246 | London Eye 51.5033,-0.1190
+London | Tower of London 51.5085,-0.0765 | British Museum 51.5190,-0.1265 | Piccadilly Circus 51.5100,-0.1345 | Hyde Park 51.5035,-0.1540
+London | Leicester Square 51.5105,-0.1300 | St Paul's Cathedral 51.5138,-0.0985 | St Thomas' Hospital 51.4990,-0.1185
+Birmingham | Bullring 52.4775,-1.8940
+Bath | Roman Baths 51.3810,-2.3595
+Glasgow | George Square 55.8612,-4.2502
+Edinburgh | Edinburgh Castle 55.9486,-3.1985`,
 
   street: `
 London | Oxford Street 51.5152,-0.1419 | Regent Street 51.5122,-0.1398 | Piccadilly 51.5078,-0.1408 | Strand 51.5103,-0.1212
+London | Downing Street 51.5034,-0.1276 | Tottenham Court Road 51.5205,-0.1345
 London | Whitehall 51.5045,-0.1265 | Baker Street 51.5190,-0.1563 | Fleet Street 51.5141,-0.1080 | Park Lane 51.5100,-0.1565
 London | Euston Road 51.5275,-0.1308 | King's Road 51.4895,-0.1640 | Old Kent Road 51.4865,-0.0720 | Victoria Street 51.4978,-0.1350
 Birmingham | Broad Street 52.4768,-1.9120
@@ -63,6 +88,8 @@ Durham | Saddler Street 54.7755,-1.5748`,
   postcode: `
 London | SW1A 1AA 51.5014,-0.1412 | SW1A 2AA 51.5034,-0.1276 | W1A 1AA 51.5186,-0.1438 | WC2N 5DN 51.5088,-0.1283
 London | EC4M 8AD 51.5138,-0.0985 | E1 6AN 51.5189,-0.0783 | SE1 9TG 51.5075,-0.0993 | NW1 8AF 51.5415,-0.1462
+Manchester | M1 1AE 53.4835,-2.2315
+Leeds | LS1 1UR 53.8020,-1.5485
 Birmingham | B1 1BB 52.4802,-1.9030
 Bristol | BS1 5TR 51.4527,-2.6022
 Sheffield | S1 2HH 53.3803,-1.4697

@@ -40,6 +40,9 @@ test.each([
   ['St. Albans', 'St Albans'],
   ['hull', 'Kingston upon Hull'],
   ['belfast', 'Belfast'],
+  ['newcastle', 'Newcastle upon Tyne'],
+  ['central london', 'London'],
+  ['Manchester city center', 'Manchester'],
   ['kings cross', "London King's Cross station"],
   ['King’s Cross Station', "London King's Cross station"],
   ['kingscross', "London King's Cross station"],
@@ -60,6 +63,17 @@ test.each([
   ['high street oxfrod', 'High Street, Oxford'],
 ])('"%s" finds %s first', async (text, label) => {
   expect((await search(text))[0]?.label).toBe(label);
+});
+
+test.each([
+  ['22 Acacia Avenue, Reading', 'Reading'],
+  ['High Street, Belfast BT1 2AA', 'Belfast'],
+  ['Tesco Milton Keynes', 'Milton Keynes'],
+  ['Leeds station', 'Leeds'],
+  ['lodnon', 'London'],
+])('"%s" offers %s, marked as a guess', async (text, label) => {
+  expect((await search(text))[0]).toMatchObject({ label, isGuess: true });
+  expect((await search(label))[0]).toMatchObject({ label, isGuess: false });
 });
 
 test('towns that share a name are told apart', async () => {

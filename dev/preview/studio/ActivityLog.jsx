@@ -20,13 +20,13 @@ function Entries({ title, entries, pattern, hint }) {
       <h2>{title}</h2>
       {!entries.length && <p className="hint">{hint}</p>}
       {entries.slice(0, MOST_LISTED).map(({ at, icon, text, link }, row) => (
-        <p key={row} className="entry">
+        <div key={row} className="entry">
           <Icon name={icon} />
           <span>
             <time className="hint">{formatLondon(at, pattern)}</time> {text}{' '}
             {link && <button onClick={() => phone.openLink(link)}>Tap</button>}
           </span>
-        </p>
+        </div>
       ))}
     </section>
   );

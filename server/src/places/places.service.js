@@ -2,21 +2,28 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { metresBetween } from '@zoneahead/core/geometry/distance';
 import { LONGEST_LABEL } from '@zoneahead/core/schemas/place';
 import { Database } from '../platform/database.js';
-import { nameKey } from './nameWords.js';
+import { nameKey, nameWords } from './nameWords.js';
 import {
   findByProbes,
   findNearestSettlement,
   findSimilarTowns,
   skipQueryCompiler,
 } from './places.sql.js';
-import { plainProbes, typoProbes } from './searchProbes.js';
+import {
+  centreProbes,
+  partProbes,
+  plainProbes,
+  typoProbes,
+} from './searchProbes.js';
 
 const MOST_MATCHES = 10;
 // Two slips turn a short name into a different one: Paris is not Par.
 const SHORTEST_GUESS = 7;
 const NEIGHBOURHOOD_M = 15_000;
+// A street of the same name in another town would be no help.
+const ROUGH_KINDS = ['town', 'district', 'airport'];
 
-function toMatch({ id, kind, name, area, lat, lng }) {
+function toMatch({ id, kind, name, area, lat, lng, isGuess = false }) {
   const [locality] = area.split(', ');
   const needsLocality = locality && ['street', 'postcode'].includes(kind);
   const label = needsLocality ? `${name}, ${locality}` : name;
@@ -27,9 +34,12 @@ function toMatch({ id, kind, name, area, lat, lng }) {
     area,
     lat,
     lng,
+    isGuess,
     label: label.slice(0, LONGEST_LABEL),
   };
 }
+
+const asGuesses = places => places.map(place => ({ ...place, isGuess: true }));
 
 const bestOf = places =>
   places
@@ -62,11 +72,28 @@ export class PlacesService {
     if (plain.length === MOST_MATCHES || !plain.every(isOnlyAStart)) {
       return plain;
     }
+    const centres = await findByProbes(db, centreProbes(text), options);
+    if (centres.length) return plain.concat(centres);
+
     const loose = { ...options, isLoose: true };
-    const found = plain.concat(await findByProbes(db, typoProbes(text), loose));
-    return found.length || key.length < SHORTEST_GUESS
+    const slips = await findByProbes(db, typoProbes(text), loose);
+    const found = plain.concat(asGuesses(slips));
+    return found.length
       ? found
-      : findSimilarTowns(db, key, options);
+      : asGuesses(await this.lastResorts(text, options));
+  }
+
+  /** The town in an address that we lack, or else one spelt something like it. */
+  async lastResorts(text, options) {
+    const key = nameKey(text);
+    const parts = await findByProbes(this.database, partProbes(text), options);
+    const towns = parts.filter(
+      ({ kind, name }) =>
+        ROUGH_KINDS.includes(kind) && key.includes(nameWords(name)[0]),
+    );
+    return towns.length || key.length < SHORTEST_GUESS
+      ? towns
+      : findSimilarTowns(this.database, key, options);
   }
 
   async nameNear(position) {

@@ -5,6 +5,7 @@ import { SHORTEST_SEARCH } from '@zoneahead/core/schemas/place';
 import { nameKey, nameWords } from './nameWords.js';
 
 const MOST_WORDS = 10;
+const MOST_WORDS_IN_A_TOWN = 4;
 const TYPO_KEY_LENGTHS = { least: 4, most: 24 };
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const FIT = { postcode: 12, withArea: 6, name: 5, typo: 1 };
@@ -69,6 +70,28 @@ export function plainProbes(text) {
   );
   return distinct([...probes, ...postcodes]).filter(
     ({ key }) => key.length >= SHORTEST_SEARCH,
+  );
+}
+
+/** "Central Leeds" and "Leeds city centre" mean Leeds. */
+export function centreProbes(text) {
+  const typed = phrasings(text).at(-1).join(' ');
+  const town = typed.replace(
+    /^(central|centre of) |( city| town)? centre$/,
+    '',
+  );
+  return town === typed ? [] : [probe(town.split(' '), [], FIT.name)];
+}
+
+/** Each run of words as a whole name. An address ends with its town. */
+export function partProbes(text) {
+  const words = nameWords(text).slice(0, MOST_WORDS);
+  return words.flatMap((_, start) =>
+    words
+      .slice(start, start + MOST_WORDS_IN_A_TOWN)
+      .map((_, more) =>
+        probe(words.slice(start, start + more + 1), [], start + 2 * more),
+      ),
   );
 }
 

@@ -120,6 +120,7 @@ export const place = object({
   name: text,
   area: text,
   label: text,
+  isGuess: flag,
 });
 
 const around = fields =>

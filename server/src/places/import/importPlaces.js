@@ -28,6 +28,8 @@ const PART_NAME_HANDICAP = 1;
 const MINOR_WORDS =
   /^(a|and|by|de|in|la|le|of|on|the|under|upon|airport|centre|city|hospital|station|\d+)$/;
 
+const OFTEN_LEFT_OFF = / (station|airport)$|[ -](on|under|upon)[ -].+/i;
+
 /** "Kingston upon Hull" also gives "hull". */
 function endings(name) {
   const words = nameWords(name);
@@ -39,7 +41,7 @@ function endings(name) {
 function keysOf(kind, name) {
   if (kind === 'postcode') return [nameKey(name)];
   if (kind === 'street') return [name, name.replace(/^The /, '')].map(nameKey);
-  return [name, name.replace(/ (station|airport)$/i, '')].flatMap(endings);
+  return [name, name.replace(OFTEN_LEFT_OFF, '')].flatMap(endings);
 }
 
 const asStation = name =>
