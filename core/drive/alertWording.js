@@ -1,7 +1,12 @@
 import { formatMetres } from '../format/amounts.js';
 import { sayMetres } from '../format/speech.js';
 import { capitalise } from '../format/words.js';
-import { describeStatus, hoursLines } from '../zones/hoursWording.js';
+import { chargingDay, windowsOn } from '../zones/hours.js';
+import {
+  describeStatus,
+  describeWindows,
+  hoursLines,
+} from '../zones/hoursWording.js';
 import { bySeriousness } from '../zones/seriousness.js';
 import { describeCost } from './costWording.js';
 
@@ -53,6 +58,9 @@ function describeAlert(alert, context) {
     note: capitalise([...notes, gap.note].filter(Boolean).join(' · ')),
     status: describeStatus(zone, context.now),
     hours: hoursLines(zone),
+    hoursToday: describeWindows(
+      windowsOn(zone, chargingDay(zone, context.now)),
+    ),
     speech: [situation, gap.said, ...said]
       .filter(Boolean)
       .map(asSentence)

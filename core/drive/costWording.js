@@ -15,9 +15,9 @@ const isAboutHours = ({ kind }) =>
 function describeBan({ penaltyPence, isUnconfirmed }, { kind }) {
   const isAhead = ['approach', 'uncovered'].includes(kind);
   const ruling = `your vehicle ${isUnconfirmed ? 'may be' : 'is'} banned`;
-  const verdict = isAhead ? 'Do not enter' : 'Banned';
+  const verdict = isUnconfirmed ? 'May be banned' : 'Banned';
   return {
-    cost: isUnconfirmed ? 'May be banned' : verdict,
+    cost: isAhead ? 'Do not enter' : verdict,
     notes: [penaltyPence && `${formatPence(penaltyPence)} penalty`],
     said: [
       isAhead && !isUnconfirmed ? 'do not enter' : ruling,
@@ -57,16 +57,18 @@ function describeCharge({ pence, isUnconfirmed }, alert, at, { vehicle, now }) {
   };
 }
 
-const describeRepeat = ({ pence }) => ({
+const describeRepeat = ({ pence, isUnconfirmed }) => ({
   cost: formatPence(pence),
-  notes: ['Estimate for today', 'no second charge'],
-  said: ['no second charge', `still ${sayPence(pence)} today`],
+  notes: ['Estimate', 'no second charge today'],
+  said: [
+    'no second charge',
+    `${isUnconfirmed ? 'it may still cost' : 'still'} ${sayPence(pence)} today`,
+  ],
 });
 
 const wasOwedBefore = (due, alert) =>
   due?.status === 'open' &&
   !due.doubt &&
-  !due.bill.isUnconfirmed &&
   !alert.isRetold &&
   !isAboutHours(alert) &&
   due.enteredAt < (alert.crossedAt ?? alert.time);

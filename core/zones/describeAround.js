@@ -47,10 +47,11 @@ export function describeAround(rows, vehicle, now) {
     return { zone, title: `${zone.shortName} is nearby`, detail };
   }
   const names = listOf(judged.map(row => row.zone.shortName));
+  const unbroken = formatMetres(distanceM).replace(' ', '\u00A0');
   return {
     zone,
     outcome,
-    title: isInside ? `In ${names}` : `${names}, ${formatMetres(distanceM)}`,
+    title: isInside ? `In ${names}` : `${names}, ${unbroken}`,
     detail: describeCost(judged, now),
   };
 }

@@ -11,7 +11,7 @@ const row = (id, distanceM) => ({
 
 test.each([
   ['In ULEZ', 'No charge for this vehicle', CLEAN_PETROL, 5000],
-  ['Congestion Charge, 400 m', '£18 a day', CLEAN_PETROL, 400],
+  ['Congestion Charge, 400\u00A0m', '£18 a day', CLEAN_PETROL, 400],
   ['In Congestion Charge and ULEZ', '£30.50 a day', OLD_DIESEL, 0],
   ['In Congestion Charge and ULEZ', 'Up to £30.50 a day', null, 0],
 ])('in London a driver reads "%s: %s"', (title, detail, driven, centreM) => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeAlerts } from '@zoneahead/core/drive/alertWording';
 import { playTestAlert } from '../store/drive/announcements';
@@ -10,9 +10,12 @@ import {
 import { selectDueOn } from '../store/slices/dues';
 import { selectPermissions } from '../store/slices/permissions';
 import {
+  positionChanged,
+  selectBannerHeight,
   selectLacksBackground,
   selectMetresTo,
 } from '../store/slices/position';
+import { selectProfile } from '../store/slices/profile';
 import { selectZones } from '../store/slices/zoneTable';
 import { useMinute } from './useMinute';
 
@@ -44,6 +47,19 @@ export function useDriveBanner() {
   };
 }
 
+export const useBannerHeight = () => useSelector(selectBannerHeight);
+
+/** The banner's `onLayout`, so that the map and toasts can keep clear of it. */
+export function useBannerLayout() {
+  const dispatch = useDispatch();
+  useEffect(
+    () => () => void dispatch(positionChanged({ bannerHeight: 0 })),
+    [dispatch],
+  );
+  return ({ nativeEvent: { layout } }) =>
+    dispatch(positionChanged({ bannerHeight: layout.height }));
+}
+
 function selectHealth(state) {
   const drive = selectCurrentDrive(state);
   if (!drive) return null;
@@ -52,10 +68,12 @@ function selectHealth(state) {
   }
   const { signal } = drive.progress;
   if (signal !== 'good') return signal === 'searching' ? signal : 'signal';
-  return selectLacksBackground(state) ? 'background' : 'watching';
+  if (selectLacksBackground(state)) return 'background';
+  const canNotify = selectPermissions(state).notifications === 'granted';
+  return canNotify || selectProfile(state).voiceAlerts ? 'watching' : 'muted';
 }
 
-/** watching, or what stops warnings: searching, signal, location, background. */
+/** watching, or else searching, signal, location, background or muted. */
 export const useDriveHealth = () => useSelector(selectHealth);
 
 export function useTestAlert() {

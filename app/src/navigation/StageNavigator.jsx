@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
 import DriveOverlay from '../components/drive/DriveOverlay';
+import DriveStrip from '../components/drive/DriveStrip';
 import DriveSummary from '../components/drive/DriveSummary';
 import FeedbackOffer from '../components/feedback/FeedbackOffer';
 import { usePalette } from '../hooks/usePalette';
@@ -39,7 +40,7 @@ export default function StageNavigator({ stage }) {
             <Screen key={name} name={name} component={component} />
           ))}
         </Navigator>
-        {stage === 'app' && <DriveSummary />}
+        {stage === 'app' ? <DriveSummary /> : <DriveStrip />}
         {stage === 'app' && <FeedbackOffer />}
       </Portal.Host>
       <DriveOverlay />

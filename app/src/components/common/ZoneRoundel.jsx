@@ -11,6 +11,8 @@ const ROUNDELS = {
   LOCAL: { fill: brand.white, ring: brand.navy, letters: '£', scale: 0.5 },
 };
 
+export const roundelLetters = type => ROUNDELS[type].letters;
+
 export default function ZoneRoundel({ type, size = 40 }) {
   const { fill, ring = brand.white, letters, scale } = ROUNDELS[type];
   return (

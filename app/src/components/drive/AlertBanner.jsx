@@ -12,6 +12,8 @@ import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
 // The banner is large already, and must leave the road on the map in view.
 const TEXT_GROWTH = { maxFontSizeMultiplier: 1.3 };
 
+const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
 function LeadAlert({ alert, onDismiss }) {
   const { tone, icon } = OUTCOME_LOOKS[alert.outcome];
   const { solid, onSolid } = usePalette()[tone];
@@ -19,7 +21,7 @@ function LeadAlert({ alert, onDismiss }) {
   const isShort = alert.lead.length + alert.cost.length <= 13;
   const leadKind = isShort ? 'figure' : 'display';
   return (
-    <Column gap="sm" style={[styles.lead, { backgroundColor: solid }]}>
+    <Column gap="xs" style={[styles.lead, { backgroundColor: solid }]}>
       <Row spread wrap gap={null} style={styles.headline}>
         <Words kind={leadKind} {...text}>
           {alert.lead}
@@ -31,8 +33,8 @@ function LeadAlert({ alert, onDismiss }) {
           </Words>
         </Row>
       </Row>
-      <Row>
-        <ZoneRoundel type={alert.zone.type} size={48} />
+      <Row gap="sm">
+        <ZoneRoundel type={alert.zone.type} size={44} />
         <Column fill gap={null}>
           <Words kind="heading" {...text}>
             {alert.zone.shortName}
@@ -65,23 +67,28 @@ function LeadAlert({ alert, onDismiss }) {
   );
 }
 
-function OtherAlert({ alert }) {
+function OtherAlert({ alert, isAlike }) {
   const { soft, onSoft } = usePalette()[OUTCOME_LOOKS[alert.outcome].tone];
   const text = { color: onSoft, ...TEXT_GROWTH };
   return (
-    <Row style={[styles.other, { backgroundColor: soft }]}>
+    <Row gap="sm" style={[styles.other, { backgroundColor: soft }]}>
       <ZoneRoundel type={alert.zone.type} size={36} />
       <Column fill gap={null}>
-        <Words kind="title" {...text}>
-          {alert.zone.shortName} · {alert.lead}
-        </Words>
+        <Row spread gap="sm">
+          <Words kind="title" style={styles.name} {...text}>
+            {dotted(alert.zone.shortName, !isAlike && alert.lead)}
+          </Words>
+          <Words
+            kind={alert.outcome === 'free' ? 'strong' : 'largeTitle'}
+            {...text}
+          >
+            {alert.cost}
+          </Words>
+        </Row>
         <Words kind="caption" {...text}>
-          {[alert.status, ...alert.hours].join(' · ')}
+          {dotted(alert.status, alert.hoursToday)}
         </Words>
       </Column>
-      <Words kind={alert.outcome === 'free' ? 'strong' : 'heading'} {...text}>
-        {alert.cost}
-      </Words>
     </Row>
   );
 }
@@ -92,7 +99,11 @@ export default function AlertBanner({ alerts: [first, ...others], onDismiss }) {
     <View role="alert" aria-label="Zone alert" style={styles.banner}>
       <LeadAlert alert={first} onDismiss={onDismiss} />
       {others.map(alert => (
-        <OtherAlert key={alert.zone.id} alert={alert} />
+        <OtherAlert
+          key={alert.zone.id}
+          alert={alert}
+          isAlike={alert.lead === first.lead}
+        />
       ))}
     </View>
   );
@@ -100,12 +111,13 @@ export default function AlertBanner({ alerts: [first, ...others], onDismiss }) {
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radius.xl, overflow: 'hidden', ...shadow.raised },
-  lead: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  lead: { padding: space.md },
   headline: { columnGap: space.md },
   dismiss: {
     width: size.driveTouch,
     height: size.driveTouch,
-    marginRight: -space.md,
+    marginHorizontal: -space.md,
   },
-  other: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  other: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  name: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import VehicleButton from './VehicleButton';
 import ZonesHere from './ZonesHere';
 
 /** The card at the foot of the map: where you are, in what, and start or end. */
-export default function DriveDock({ onStart, onLayout }) {
+export default function DriveDock({ isCompact, onStart, onLayout }) {
   const styles = useSheet();
   const { isDriving, vehicle, trip, end } = useDrive();
   const action = isDriving
@@ -18,11 +18,14 @@ export default function DriveDock({ onStart, onLayout }) {
 
   return (
     <View style={styles.dock} onLayout={onLayout}>
-      <DriveHealth destination={trip?.destination.label} />
-      <View style={styles.zones}>
+      <DriveHealth
+        destination={trip?.destination.label}
+        onlyTrouble={isCompact}
+      />
+      <View style={[styles.zones, isCompact && styles.hidden]}>
         <ZonesHere vehicle={vehicle} />
       </View>
-      <Row wrap gap="sm" style={styles.actions}>
+      <Row wrap gap="sm" style={[styles.actions, isCompact && styles.alone]}>
         <VehicleButton />
         <ActionButton scale="drive" style={styles.main} {...action} />
       </Row>
@@ -34,10 +37,15 @@ const useSheet = themedSheet(palette => ({
   dock: {
     overflow: 'hidden',
     borderRadius: radius.xl,
+    borderWidth: palette.isNight ? 1 : 0,
+    borderColor: palette.line,
     backgroundColor: palette.isNight ? palette.card : palette.page,
     ...shadow.raised,
   },
   zones: { paddingHorizontal: space.md },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md },
+  // Not removed, which would close its sheet under the driver.
+  hidden: { display: 'none' },
+  alone: { paddingTop: space.md },
   main: { flexGrow: 1, paddingHorizontal: space.md },
 }));

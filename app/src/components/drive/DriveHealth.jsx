@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/tokens';
+import { useDeviceAccess } from '../../hooks/useDeviceAccess';
 import { useDriveHealth } from '../../hooks/useDriveAlerts';
 import { usePalette } from '../../hooks/usePalette';
+import ActionButton from '../common/ActionButton';
 import Glyph from '../common/Glyph';
 import Words from '../common/Words';
 import Column from '../layout/Column';
@@ -9,12 +11,14 @@ import Row from '../layout/Row';
 import { DRIVE_HEALTH_LOOKS } from './driveHealthLooks';
 
 /** Says whether silence means that the road is clear. */
-export default function DriveHealth({ destination }) {
+export default function DriveHealth({ destination, onlyTrouble }) {
   const palette = usePalette();
   const health = useDriveHealth();
+  const { openSettings } = useDeviceAccess();
   if (!health) return null;
 
   const { icon, tone, title, advice } = DRIVE_HEALTH_LOOKS[health];
+  if (onlyTrouble && !advice) return null;
   const { solid, onSolid } = palette[tone];
   const detail = advice ?? (destination && `To ${destination}`);
   return (
@@ -35,6 +39,14 @@ export default function DriveHealth({ destination }) {
           </Words>
         )}
       </Column>
+      {health === 'location' && (
+        <ActionButton
+          label="Settings"
+          look="tonal"
+          scale="small"
+          onPress={openSettings}
+        />
+      )}
     </Row>
   );
 }

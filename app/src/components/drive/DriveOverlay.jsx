@@ -2,13 +2,21 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../config/tokens';
-import { useDriveBanner } from '../../hooks/useDriveAlerts';
+import { useBannerLayout, useDriveBanner } from '../../hooks/useDriveAlerts';
 import Column from '../layout/Column';
 import AlertBanner from './AlertBanner';
 
+function ScreenHead({ children }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Column style={[styles.overlay, { top }]} onLayout={useBannerLayout()}>
+      {children}
+    </Column>
+  );
+}
+
 /** Lies over every screen, sign-in included, so no warning is ever hidden. */
 export default function DriveOverlay() {
-  const { top } = useSafeAreaInsets();
   const { alerts, newestSpeech, dismiss } = useDriveBanner();
   useEffect(() => {
     if (newestSpeech) AccessibilityInfo.announceForAccessibility(newestSpeech);
@@ -16,9 +24,9 @@ export default function DriveOverlay() {
 
   return (
     alerts.length > 0 && (
-      <Column style={[styles.overlay, { top }]}>
+      <ScreenHead>
         <AlertBanner alerts={alerts} onDismiss={dismiss} />
-      </Column>
+      </ScreenHead>
     )
   );
 }
@@ -28,6 +36,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
-    marginTop: space.sm,
+    paddingTop: space.sm,
   },
 });

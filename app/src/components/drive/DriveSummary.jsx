@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { formatDuration, formatPence } from '@zoneahead/core/format/amounts';
 import { formatMoment } from '@zoneahead/core/format/dates';
 import { SECOND_MS } from '@zoneahead/core/time/units';
@@ -61,16 +60,18 @@ export default function DriveSummary() {
       leading={<IconTile icon="flag-checkered" />}
       onClose={summary.close}
     >
-      <Row spread wrap>
-        <Column gap="xs" style={styles.headline}>
-          <Words kind="display">{summary.headline}</Words>
-          <Words muted>
-            {formatDuration((endedAt - startedAt) / SECOND_MS)}, ending{' '}
-            {formatMoment(endedAt, now)}
-          </Words>
-        </Column>
-        <VehicleButton onLeave={summary.close} />
-      </Row>
+      <Column gap="xs">
+        <Words kind="display">{summary.headline}</Words>
+        <Row>
+          <Column fill>
+            <Words muted>
+              {formatDuration((endedAt - startedAt) / SECOND_MS)}, ending{' '}
+              {formatMoment(endedAt, now)}
+            </Words>
+          </Column>
+          <VehicleButton onLeave={summary.close} />
+        </Row>
+      </Column>
       {summary.wasForgotten && (
         <Notice
           title="Drive mode ended by itself"
@@ -108,5 +109,3 @@ export default function DriveSummary() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ headline: { flexShrink: 1 } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../config/tokens';
 import { useDrive } from '../../hooks/useDrive';
+import { useBannerHeight } from '../../hooks/useDriveAlerts';
 import { useFollowCamera } from '../../hooks/useFollowCamera';
 import RoundButton from '../common/RoundButton';
 import Column from '../layout/Column';
@@ -10,7 +11,10 @@ import MapKey from '../map/MapKey';
 import ZoneMap from '../map/ZoneMap';
 import DriveDock from './DriveDock';
 
+// Kept through a drive, so that the usual banner does not shift the car.
 const ROOM_FOR_BANNER = 170;
+// The whole dock, the zoom buttons and the tab bar's bubble.
+const ROOM_FOR_CONTROLS = 410;
 
 export default function LiveMap({ onStart }) {
   const { top } = useSafeAreaInsets();
@@ -18,21 +22,26 @@ export default function LiveMap({ onStart }) {
   const camera = useFollowCamera();
   const { recentre } = camera;
   const [dockHeight, setDockHeight] = useState(0);
+  const [height, setHeight] = useState(Infinity);
+  const bannerHeight = useBannerHeight();
+  const isCramped =
+    bannerHeight > 0 && height - top - bannerHeight < ROOM_FOR_CONTROLS;
+  const head = Math.max(bannerHeight, isDriving ? ROOM_FOR_BANNER : size.touch);
   const padding = useMemo(
     () => ({
-      top: top + (isDriving ? ROOM_FOR_BANNER : size.touch),
+      top: top + head,
       bottom: dockHeight + size.tabClearance,
       left: 0,
       right: 0,
     }),
-    [top, isDriving, dockHeight],
+    [top, head, dockHeight],
   );
   useEffect(() => {
     if (isDriving) recentre();
   }, [isDriving, recentre]);
 
   return (
-    <Column fill>
+    <Column fill onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       <ZoneMap
         camera={camera}
         vehicle={vehicle}
@@ -40,7 +49,7 @@ export default function LiveMap({ onStart }) {
         padding={padding}
       />
       <View style={[styles.floating, { top: top + space.md }]}>
-        <MapKey />
+        {!bannerHeight && <MapKey />}
       </View>
       <Column style={[styles.floating, styles.foot]}>
         <Column gap="sm" style={styles.buttons}>
@@ -52,20 +61,25 @@ export default function LiveMap({ onStart }) {
               onPress={recentre}
             />
           )}
-          <RoundButton
-            floating
-            icon="plus"
-            label="Zoom in"
-            onPress={() => camera.zoomBy(1)}
-          />
-          <RoundButton
-            floating
-            icon="minus"
-            label="Zoom out"
-            onPress={() => camera.zoomBy(-1)}
-          />
+          {!isCramped && (
+            <>
+              <RoundButton
+                floating
+                icon="plus"
+                label="Zoom in"
+                onPress={() => camera.zoomBy(1)}
+              />
+              <RoundButton
+                floating
+                icon="minus"
+                label="Zoom out"
+                onPress={() => camera.zoomBy(-1)}
+              />
+            </>
+          )}
         </Column>
         <DriveDock
+          isCompact={isCramped}
           onStart={onStart}
           onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
         />

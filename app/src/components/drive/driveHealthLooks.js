@@ -19,7 +19,13 @@ export const DRIVE_HEALTH_LOOKS = {
     icon: 'crosshairs-off',
     tone: 'danger',
     title: 'Precise location is off',
-    advice: 'No warnings until you allow it in Settings.',
+    advice: 'No warnings until you allow it.',
+  },
+  muted: {
+    icon: 'bell-off',
+    tone: 'caution',
+    title: 'Keep ZoneAhead on screen',
+    advice: 'Notifications and spoken alerts are both off.',
   },
   background: {
     icon: 'cellphone-information',

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radius, shadow, size, space } from '../../config/tokens';
+import { useBannerHeight } from '../../hooks/useDriveAlerts';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import { hideToast } from '../../utils/toasts';
 import ActionButton from '../common/ActionButton';
@@ -49,8 +50,9 @@ const CARDS = {
 
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
-  // Under the title bar, so that Back stays within reach.
-  return <Toast config={CARDS} topOffset={top + size.driveTouch} />;
+  // Under the title bar and any zone alert, so that it hides neither.
+  const head = Math.max(size.driveTouch, useBannerHeight() + space.sm);
+  return <Toast config={CARDS} topOffset={top + head} />;
 }
 
 const useSheet = themedSheet(palette => ({

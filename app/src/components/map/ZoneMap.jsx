@@ -9,17 +9,22 @@ import { usePalette } from '../../hooks/usePalette';
 import { useZoneAreas } from '../../hooks/useZoneAreas';
 import { useZoneClusters } from '../../hooks/useZoneClusters';
 import { useZones } from '../../hooks/useZones';
+import { roundelLetters } from '../common/ZoneRoundel';
 import ZoneListSheet from '../drive/ZoneListSheet';
 import ZoneSheet from '../zones/ZoneSheet';
 import ClusterPin from './ClusterPin';
 
 const CLUSTER_ZOOM_STEPS = 3;
 
+// Voice control finds a pin by what is written on it.
+const writingOn = zones =>
+  zones.length === 1 ? roundelLetters(zones[0].type) : `${zones.length} zones`;
+
 const toMarker = ({ id, lat, lng, zones, outcome }) => ({
   id,
   lat,
   lng,
-  label: listOf(zones.map(({ name }) => name)),
+  label: `${writingOn(zones)}: ${listOf(zones.map(({ name }) => name))}`,
   view: <ClusterPin zones={zones} outcome={outcome} />,
   anchor: 'centre',
 });

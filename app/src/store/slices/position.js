@@ -2,10 +2,15 @@ import { createSlice } from '@reduxjs/toolkit';
 import { watchFromNow } from '../../services/watchFromNow';
 import { askPermission, selectCanLocate } from './permissions';
 
-// Where the driver is now. This slice is never stored.
+// Where the driver is now, and what a drive has on screen. This slice is never stored.
 const slice = createSlice({
   name: 'position',
-  initialState: { fix: null, metresTo: {}, lacksBackground: false },
+  initialState: {
+    fix: null,
+    metresTo: {},
+    lacksBackground: false,
+    bannerHeight: 0,
+  },
   reducers: {
     positionChanged: (state, { payload }) => ({ ...state, ...payload }),
   },
@@ -20,6 +25,9 @@ export const selectMetresTo = state => state.position.metresTo;
 
 /** True when the phone would not keep the drive running off screen. */
 export const selectLacksBackground = state => state.position.lacksBackground;
+
+/** How much of the screen's head a zone alert covers, or 0. */
+export const selectBannerHeight = state => state.position.bannerHeight;
 
 /** Keeps `fix` current while the app is on screen. Gives back how to stop. */
 export const followPosition =
