@@ -1,3 +1,5 @@
+import { hostname } from 'node:os';
+
 const GIVEAWAYS = [
   /\w@example\.com/,
   // An access token; an id; a link's token or a secret setting.
@@ -12,7 +14,12 @@ export function expectDiscreetLog({ output, env }, secrets) {
     /(SECRET|KEY|TOKEN)$/.test(name),
   );
   const texts = [...secrets.map(String), ...keys.map(name => env[name])];
-  const lines = output.split('\n').slice(0, -1);
+  // This machine's own names can look like ids.
+  const lines = output
+    .replaceAll(process.cwd(), '')
+    .replaceAll(`"${hostname()}"`, '""')
+    .split('\n')
+    .slice(0, -1);
   const leak = lines.find(
     line =>
       GIVEAWAYS.some(pattern => pattern.test(line)) ||

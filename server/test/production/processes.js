@@ -27,8 +27,9 @@ export function useScripts() {
   afterAll(() => Promise.all(started.map(each => each.signal('SIGKILL'))));
 
   return function run(script, env, args = []) {
-    const [, ...nodeArgs] = scripts[script].split(' ');
-    const child = spawn(process.execPath, [...nodeArgs, ...args], {
+    // npm signals only its shell, so "start" has to hand over to Node by itself.
+    const command = `${script === 'start' ? '' : 'exec'} ${scripts[script]} "$@"`;
+    const child = spawn('sh', ['-c', command, script, ...args], {
       env: { PATH, HOME, PGPASSWORD, ...env },
     });
     const running = {
