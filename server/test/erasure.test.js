@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@zoneahead/core/time/units';
 import { startDvsa } from '../../dev/standIns/dvsa/startDvsa.js';
 import { ErasureService } from '../src/accounts/erasure.service.js';
@@ -73,4 +73,21 @@ test('the nightly job erases expired links and sessions, and no others', async (
     'sessions',
     'users',
   ]);
+});
+
+test('an account is deleted cleanly while its other phones are writing', async () => {
+  const { user, api, password } = await server.signUp();
+  async function writeUntilRefused() {
+    for (;;) {
+      const { ok, status } = await api
+        .patch('/me')
+        .set('Idempotency-Key', randomUUID())
+        .send({ motLeadDays: [3] });
+      if (!ok) return status;
+    }
+  }
+  const phones = Array.from({ length: 4 }, writeUntilRefused);
+  await api.post('/me/delete').send({ currentPassword: password }).expect(204);
+  expect(await Promise.all(phones)).toEqual([401, 401, 401, 401]);
+  expect(await tablesHolding([user.id])).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { Module } from '@nestjs/common';
+import { Global, Module } from '@nestjs/common';
 import { MailService } from '../mail/mail.service.js';
 import { EmailChangeService } from './emailChange.service.js';
 import { EmailEntryController } from './emailEntry.controller.js';
@@ -11,6 +11,7 @@ import { SecurityController } from './security.controller.js';
 import { SessionsService } from './sessions.service.js';
 import { SignInController } from './signIn.controller.js';
 
+@Global()
 @Module({
   controllers: [
     EmailEntryController,

@@ -8,6 +8,7 @@ import { ApiHeader } from '@nestjs/swagger';
 import { from, lastValueFrom } from 'rxjs';
 import { object } from 'yup';
 import { idField } from '@zoneahead/core/schemas/fields';
+import { SessionsService } from '../accounts/sessions.service.js';
 import { Database } from '../platform/database.js';
 import { checkInput } from './input.js';
 
@@ -15,19 +16,20 @@ const HEADER = 'idempotency-key';
 const headerRules = object({ [HEADER]: idField() });
 
 @Injectable()
-@Dependencies(Database)
+@Dependencies(Database, SessionsService)
 class ReplayShield {
-  constructor(database) {
-    this.database = database;
+  constructor(database, sessions) {
+    Object.assign(this, { database, sessions });
   }
 
   intercept(context, next) {
-    const { userId, headers } = context.switchToHttp().getRequest();
+    const { userId, sessionId, headers } = context.switchToHttp().getRequest();
     const writeId = headers[HEADER];
     checkInput(headerRules, { [HEADER]: writeId });
     const apply = () => lastValueFrom(next.handle());
     return from(
-      this.database.transaction(() =>
+      // Locking the account first keeps a write from deadlocking its deletion.
+      this.sessions.whileOpen({ userId, sessionId }, () =>
         writeId ? this.applyOnce([userId, writeId], apply) : apply(),
       ),
     );
