@@ -101,10 +101,14 @@ const runsForward = timing =>
       !i || (mark?.[0] >= timing[i - 1]?.[0] && mark[1] >= timing[i - 1][1]),
   );
 
+// A number that is overlong or cut short.
+const BROKEN_NUMBER = /[_-~]{6}|[_-~]$/;
+
 const isPolyline = text =>
   typeof text === 'string' &&
   text.length <= LONGEST_POLYLINE &&
-  /^[?-~]+$/.test(text);
+  /^[?-~]+$/.test(text) &&
+  !BROKEN_NUMBER.test(text);
 
 export const newTripRules = journeyRules.shape({
   id: idField().required(),

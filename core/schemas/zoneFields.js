@@ -1,5 +1,5 @@
-import { array, boolean, object } from 'yup';
-import { textField, wholeNumberField } from './fields.js';
+import { boolean, object } from 'yup';
+import { listField, textField, wholeNumberField } from './fields.js';
 
 export const NEEDED = 'This is required';
 
@@ -10,13 +10,7 @@ export const record = fields =>
     .typeError('Give an object')
     .exact('Not a field: ${properties}');
 
-/** An overlong list is refused by its length, without checking every item. */
-export const listUpTo = (most, item) =>
-  array(item)
-    .transform(list => (Array.isArray(list) ? list.slice(0, most + 1) : list))
-    .typeError('Give a list')
-    .required(NEEDED)
-    .max(most, 'List at most ${max}');
+export const listUpTo = (most, item) => listField(item, most).required(NEEDED);
 
 export const choice = values =>
   textField(20).oneOf(values, `Use one of ${values.join(', ')}`);

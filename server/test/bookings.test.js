@@ -53,7 +53,7 @@ describe('a partner upload', () => {
   test.each([
     ['partners', []],
     ['partners', Array.from({ length: 30_001 }, (_, nth) => partner(nth))],
-    ['partners[0]', Array(200_000).fill(null)],
+    ['partners', Array(200_000).fill(null)],
     ['partners[1].id', [partner('a'), partner('a')]],
     ['partners[1].name', [partner('a'), partner('b', { name: ' ' })]],
     ['partners[0].lat', [partner('a', { lat: -1.55, lng: 53.8 })]],

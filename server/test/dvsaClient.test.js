@@ -129,3 +129,7 @@ test('sparse tests from Northern Ireland and for lorries are read', () => {
     { odometerValue: 80211, odometerUnit: 'KM', defects: [] },
   ]);
 });
+
+test('a reply with text that cannot be stored is refused', () => {
+  expect(() => read({ make: 'FO\0RD' })).toThrow('unreadable character');
+});

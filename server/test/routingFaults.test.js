@@ -84,3 +84,20 @@ test('an engine that ignores closures is given up on', async () => {
   expect(plan.avoiding).toBeNull();
   expect(requests).toHaveLength(5);
 });
+
+const withLeg = changes => ({
+  ...THROUGH,
+  legs: [{ ...THROUGH.legs[0], ...changes }],
+});
+const IN_LEEDS = [53.8, 53.81].map(lat => ({ lat, lng: -1.55 }));
+
+test.each([
+  ['no legs', { legs: [] }],
+  ['no length', { ...THROUGH, summary: {} }],
+  ['no line', withLeg({ shape: '' })],
+  ['another journey', withLeg({ shape: encodeRoute(IN_LEEDS) })],
+  ['no turns', withLeg({ maneuvers: [] })],
+  ['no times', withLeg({ maneuvers: [{ end_shape_index: 1 }] })],
+])('a reply with %s is never priced', async (_, trip) => {
+  expect((await planWith(trip)).code).toBe('planner-down');
+});

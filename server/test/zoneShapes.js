@@ -21,6 +21,15 @@ export const polygonOf = (...rings) => ({
 export const squareAround = (centre, areaKm2) =>
   polygonOf(boxRing(boxAround(centre, areaKm2)));
 
+/** Points of a circle, out of order, so that its edges cross millions of times. */
+export function tangleAround([lng, lat]) {
+  const ring = Array.from({ length: 3000 }, (_, i) => [
+    lng + Math.cos(2 * i) / 100,
+    lat + Math.sin(2 * i) / 100,
+  ]);
+  return polygonOf([...ring, ring[0]]);
+}
+
 const littleEndian = (Kind, values) => Buffer.from(new Kind(values).buffer);
 const bigEndian = values => littleEndian(Int32Array, values).swap32();
 

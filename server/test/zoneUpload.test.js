@@ -3,7 +3,12 @@ import { unpackZones } from '@zoneahead/core/zones/tableFormat';
 import { seedZones } from '../../dev/seeds/zones.js';
 import { ZonesService } from '../src/zones/zones.service.js';
 import { useTestServer } from './testServer.js';
-import { boxRing, polygonOf, squareAround } from './zoneShapes.js';
+import {
+  boxRing,
+  polygonOf,
+  squareAround,
+  tangleAround,
+} from './zoneShapes.js';
 
 const server = useTestServer();
 
@@ -157,6 +162,7 @@ test.each([
     { polygon: polygonOf([SW, NE, NW, SE, SW]) },
     'Self-intersection',
   ],
+  ['polygon', { polygon: tangleAround(SW) }, 'tangled'],
   [
     'polygon',
     { polygon: squareAround({ lat: -1.08, lng: 53.96 }, 1) },

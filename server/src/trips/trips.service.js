@@ -14,6 +14,7 @@ import { ZonesService } from '../zones/zones.service.js';
 import { insertTrip, listTrips, lockTrip, updateTrip } from './trips.sql.js';
 
 const PAGE_SIZE = 15;
+const MOST_VISITS = 500;
 
 /** An upcoming trip is priced afresh whenever it is read or changed. */
 @Injectable()
@@ -25,6 +26,10 @@ export class TripsService {
 
   async save(userId, details) {
     const trip = await this.quote({ ...details, userId, status: 'planned' });
+    if (trip.visits.length > MOST_VISITS) {
+      const message = `A route may enter zones at most ${MOST_VISITS} times.`;
+      throw Refusal.ofField(400, 'invalid', 'routePolyline', message);
+    }
     const saved = await insertTrip(this.database, trip);
     if (!saved) {
       throw new Refusal(409, 'trip-exists', 'This trip is already saved.');

@@ -4,7 +4,12 @@ import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
 import GeoJSONWriter from 'jsts/org/locationtech/jts/io/GeoJSONWriter.js';
 import BufferOp from 'jsts/org/locationtech/jts/operation/buffer/BufferOp.js';
 import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
-import { OutlineFault, polygonsIn, requireInUk } from './outlineChecks.js';
+import {
+  OutlineFault,
+  polygonsIn,
+  requireInUk,
+  requireUntangled,
+} from './outlineChecks.js';
 
 const SLIVER_M2 = 25;
 
@@ -42,6 +47,7 @@ function mend(part) {
 /** WGS84 polygons as one valid MultiPolygon, or an OutlineFault. */
 export function cleanOutline(parts) {
   requireInUk(parts);
+  requireUntangled(parts);
   const kept = dissolve(parts.flatMap(mend))
     .parts.filter(([outer]) => !isSliver(outer))
     .map(rings => rings.filter(ring => !isSliver(ring)));

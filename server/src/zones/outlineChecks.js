@@ -1,8 +1,10 @@
 import { bbox } from '@turf/bbox';
 import { formatCount } from '@zoneahead/core/format/amounts';
+import { createBoundary } from '@zoneahead/core/geometry/boundary';
 import { isInUkBounds } from '@zoneahead/core/geometry/uk';
 
 const MOST_POINTS = 100_000;
+const MOST_CROSSINGS = 10_000;
 
 /** A fault in a boundary, worded for whoever supplied it. */
 export class OutlineFault extends Error {}
@@ -52,6 +54,23 @@ export function requireInUk(parts) {
       ? 'Its points are latitude first; GeoJSON puts longitude first'
       : `The point [${stray.join(', ')}] is outside the UK`,
   );
+}
+
+/** Untying points that are out of order would use up the server's memory. */
+export function requireUntangled(parts) {
+  const boundary = createBoundary({ type: 'MultiPolygon', coordinates: parts });
+  const rings = mapPositions(parts, ([lng, lat]) => ({ lat, lng })).flat();
+  const isMidEdge = share => share > 0.001 && share < 0.999;
+  let crossings = 0;
+  for (const ring of rings) {
+    for (let i = 1; i < ring.length; i++) {
+      const shares = boundary.crossings(ring[i - 1], ring[i]);
+      crossings += shares.filter(isMidEdge).length;
+      if (crossings > MOST_CROSSINGS) {
+        throw new OutlineFault('It is tangled; check the order of its points');
+      }
+    }
+  }
 }
 
 export function boundsHold(outline, { lat, lng }) {

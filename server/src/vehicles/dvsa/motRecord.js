@@ -1,6 +1,6 @@
 import { array, boolean, date, object, string } from 'yup';
 import { capitalise } from '@zoneahead/core/format/words';
-import { dateField } from '@zoneahead/core/schemas/fields';
+import { dateField, textField } from '@zoneahead/core/schemas/fields';
 import { usualFirstMot } from '@zoneahead/core/vehicles/deadlines';
 
 // Whole names only: a search for "electric" would make hybrids charge-free.
@@ -13,7 +13,7 @@ const FUELS = new Map([
   ['electric diesel', ['hybrid', 'diesel']],
 ]);
 
-const text = () => string().trim().nullable().default(null);
+const text = () => textField(Infinity).nullable().default(null);
 const day = () => dateField().nullable().default(null);
 
 const testRules = object({
