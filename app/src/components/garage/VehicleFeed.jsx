@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/tokens';
 import { useFootRoom } from '../../hooks/useFootRoom';
@@ -21,8 +21,10 @@ function useCutWhileHidden(data) {
       return () => setLastSeen(furthest.current);
     }, []),
   );
+  // Coming back, the rest wait until those cards have been measured again.
+  const last = Math.min(lastSeen, useDeferredValue(lastSeen));
   return {
-    data: lastSeen < data.length ? data.slice(0, lastSeen + 2) : data,
+    data: last < data.length ? data.slice(0, last + 2) : data,
     viewabilityConfig: AT_A_GLIMPSE,
     onViewableItemsChanged({ viewableItems }) {
       furthest.current = Math.max(
