@@ -114,7 +114,7 @@ test('the sample garage is red, amber and green, most urgent first', async ({
   await expect(shown(page, 'Work van: insurance ends in 5 days')).toBeVisible();
   await expect(shown(page, 'Banned from 4')).toBeVisible();
   await inspectScreen(page, 'home');
-  await button(page, 'Drive another vehicle').click();
+  await cardFor(page, 'Zone warnings for').click();
   await page.getByRole('radio', { name: 'Toyota Yaris' }).click();
   await expect(shown(page, 'Banned from')).toHaveCount(0);
 
@@ -141,8 +141,8 @@ test('expired, new, recalled and historic vehicles each say so', async ({
   await addKnownVehicle(driver, 'RC17ALL');
   await signIn(page, driver);
   await expect(cards(page)).toHaveText([
-    /MOTExpiredon 31 Dec 2026/,
-    /First MOT895 days leftdue 25 Jun 2029InsuranceLast day/,
+    /MOTExpired31 Dec 2026/,
+    /First MOT895 days left25 Jun 2029InsuranceLast day/,
     /Safety recallMOT64 days left/,
     /MOTExempt/,
   ]);
@@ -171,7 +171,7 @@ test('of 50 vehicles, only the cards near the screen are drawn', async ({
   await backToHome(page);
   await expect(cards(page).first()).toBeInViewport();
   await inspectScreen(page, 'home-fleet');
-  await button(page, 'Drive another vehicle').click();
+  await cardFor(page, 'Zone warnings for').click();
   await button(page, 'Show all 50 vehicles').click();
   await expect(page.getByRole('radio')).toHaveCount(50);
 });

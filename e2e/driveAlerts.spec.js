@@ -74,6 +74,7 @@ test('a drive into central London warns, and ends with what to pay', async ({
 
   await openTab(page, 'Home');
   const charge = page.getByRole('article', { name: 'Congestion Charge' });
+  await charge.getByRole('button', { expanded: false }).click();
   await charge.getByRole('link', { name: 'Pay at tfl.gov.uk' }).click();
   expect((await phone.state()).handoffs).toMatchObject([
     { url: expect.stringMatching(/^https:\/\/tfl\.gov\.uk\//) },

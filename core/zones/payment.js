@@ -59,6 +59,12 @@ export function describePayBy({ pence, payBy, rise, isAutoPaid }, now) {
     : `Pay ${late}`;
 }
 
+/** Only the deadline for today's price: "Pay by midnight tonight" */
+export function describeNextDeadline({ rise, ...terms }, now) {
+  const payBy = rise && now < rise.at ? rise.at - 1 : terms.payBy;
+  return describePayBy({ ...terms, payBy }, now);
+}
+
 /** The deadline with no journey in mind, or null where the zone states none. */
 export function describePayPeriod({ payWithinHours, payWithinDays }) {
   if (payWithinHours) {

@@ -1,34 +1,34 @@
 import { View } from 'react-native';
+import { initialsOf } from '@zoneahead/core/format/names';
 import { radius } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Words from '../common/Words';
 import Column from '../layout/Column';
 import NavyHero from '../layout/NavyHero';
 import Row from '../layout/Row';
 
-function initialsOf(name) {
-  const [first, ...rest] = name.split(/\s+/).map(word => [...word][0]);
-  return `${first}${rest.pop() ?? ''}`.toUpperCase();
-}
-
 export default function AccountHero({ name, email }) {
   const styles = useSheet();
   const palette = usePalette();
+  const isCramped = useIsCramped();
   return (
     <NavyHero>
       <Words kind="display" role="heading" color={palette.onHero}>
         Account
       </Words>
       <Row gap="lg">
-        <View aria-hidden style={styles.avatar}>
-          <Words
-            kind="statistic"
-            allowFontScaling={false}
-            color={palette.good.onSolid}
-          >
-            {initialsOf(name)}
-          </Words>
-        </View>
+        {!isCramped && (
+          <View aria-hidden style={styles.avatar}>
+            <Words
+              kind="statistic"
+              allowFontScaling={false}
+              color={palette.good.onSolid}
+            >
+              {initialsOf(name)}
+            </Words>
+          </View>
+        )}
         <Column fill gap={null}>
           <Words kind="heading" numberOfLines={2} color={palette.onHero}>
             {name}

@@ -51,7 +51,7 @@ function Remark({ icon, tone, text, children }) {
   );
 }
 
-function OpenDue({ due, now, mark }) {
+export function OpenDue({ due, now, mark }) {
   const { bill } = due;
   const isLate = isOverdue(due, now);
   return (

@@ -1,49 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
-import { countOf } from '@zoneahead/core/format/amounts';
+import { StyleSheet } from 'react-native';
+import { space } from '../../config/tokens';
 import { useDues } from '../../hooks/useDues';
-import MenuRow from '../common/MenuRow';
-import RowGroup from '../common/RowGroup';
+import { usePalette } from '../../hooks/usePalette';
+import ActionButton from '../common/ActionButton';
+import Panel from '../common/Panel';
 import Words from '../common/Words';
-import Section from '../layout/Section';
-import DueCard from './DueCard';
+import Row from '../layout/Row';
+import DueRow from './DueRow';
 
 const SHOWN_ON_HOME = 3;
 
+/** The unpaid charges, kept slim so that the deadlines below stay in view. */
 export default function DuesSection() {
   const navigation = useNavigation();
-  const { dues, payable, overdue, total } = useDues();
-  if (!dues.length) return null;
-
+  const { caution } = usePalette();
+  const { payable, overdue, total } = useDues();
   const unpaid = [...payable, ...overdue];
-  const shown = unpaid.slice(0, SHOWN_ON_HOME);
-  const hiddenCount = unpaid.length - shown.length;
-  const others = dues.length > shown.length && (
-    <RowGroup>
-      <MenuRow
-        icon={hiddenCount ? 'clock-alert' : 'check-circle'}
-        tone={hiddenCount ? 'caution' : 'good'}
-        title={hiddenCount ? `${hiddenCount} more unpaid` : 'Recent charges'}
-        detail={
-          !hiddenCount &&
-          `${countOf(dues.length - shown.length, 'charge')} settled`
-        }
-        onPress={() => navigation.navigate('ToPay')}
-      />
-    </RowGroup>
-  );
-  if (!unpaid.length) return others;
+  if (!unpaid.length) return null;
 
+  const hiddenCount = unpaid.length - SHOWN_ON_HOME;
   return (
-    <Section
-      title="To pay"
-      trailing={
-        payable.length > 1 && <Words kind="title">{total} in all</Words>
-      }
-    >
-      {shown.map(due => (
-        <DueCard key={due.id} due={due} />
+    <Panel style={[styles.panel, { borderColor: caution.solid }]}>
+      <Row wrap spread gap={null}>
+        <Words kind="title" role="heading" aria-level={2}>
+          To pay
+        </Words>
+        {payable.length > 0 && (
+          <Words kind="strong" color={caution.ink}>
+            Estimate: {total.toLowerCase()}
+          </Words>
+        )}
+      </Row>
+      {unpaid.slice(0, SHOWN_ON_HOME).map(due => (
+        <DueRow key={due.id} due={due} />
       ))}
-      {others}
-    </Section>
+      {hiddenCount > 0 && (
+        <ActionButton
+          label={`${hiddenCount} more unpaid`}
+          look="plain"
+          scale="small"
+          onPress={() => navigation.navigate('ToPay')}
+        />
+      )}
+    </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: 0,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingHorizontal: space.md - 2,
+    borderWidth: 2,
+    backgroundColor: 'transparent',
+  },
+});

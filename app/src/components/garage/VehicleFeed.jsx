@@ -55,5 +55,5 @@ export default function VehicleFeed({ data, renderCard, empty, ...list }) {
 }
 
 const styles = StyleSheet.create({
-  slot: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  slot: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

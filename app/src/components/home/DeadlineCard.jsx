@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
-import IconTile from '../common/IconTile';
 import NumberPlate from '../common/NumberPlate';
 import Panel from '../common/Panel';
 import Pill from '../common/Pill';
@@ -15,61 +16,70 @@ import {
   nameBesidePlate,
   warningsFor,
 } from '../garage/vehicleLooks';
-import Column from '../layout/Column';
 import Row from '../layout/Row';
 
-function pillsFor({ vehicle, deadlines: [mot], nearest: { level } }) {
-  const warnings = warningsFor(vehicle);
-  // "In date" reads as an all-clear, which needs a known MOT and nothing amiss.
+/** The card's colour as an icon, or the kind of vehicle when there is no verdict. */
+function Verdict({ vehicle, mot, level }) {
+  const palette = usePalette();
+  // A tick reads as an all-clear, which needs a known MOT and nothing amiss.
   const isFalseComfort =
-    level === 'green' && (warnings.length > 0 || mot.basis === 'unknown');
-  return level && !isFalseComfort
-    ? [LEVEL_LOOKS[level], ...warnings]
-    : warnings;
+    level === 'green' &&
+    (warningsFor(vehicle).length > 0 || mot.basis === 'unknown');
+  if (!level || isFalseComfort) {
+    return (
+      <Glyph name={CATEGORY_ICONS[vehicle.category]} color={palette.muted} />
+    );
+  }
+  const { icon, tone, label } = LEVEL_LOOKS[level];
+  return (
+    <View role="img" aria-label={label}>
+      <Glyph name={icon} color={palette[tone].ink} />
+    </View>
+  );
 }
 
 /** A vehicle's deadlines, on the colour of the `nearest`. */
-function DeadlineCard({ vehicle, deadlines, nearest }) {
+function DeadlineCard({ vehicle, deadlines, nearest: { level }, isDense }) {
   const navigation = useNavigation();
-  const { muted } = usePalette();
-  const look = LEVEL_LOOKS[nearest.level];
+  const isCramped = useIsCramped();
+  const warnings = warningsFor(vehicle);
   return (
     <Panel
-      tone={look?.tone}
+      tone={LEVEL_LOOKS[level]?.tone}
+      style={isDense && styles.dense}
       onPress={() =>
         navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })
       }
     >
-      <Row>
-        <IconTile
-          icon={CATEGORY_ICONS[vehicle.category]}
-          tone={look?.tone}
-          size={48}
+      <Row wrap={isCramped} spread gap="sm">
+        <Row gap="sm" style={styles.shrink}>
+          <Verdict vehicle={vehicle} mot={deadlines[0]} level={level} />
+          <Words kind="title" numberOfLines={2} style={styles.shrink}>
+            {nameBesidePlate(vehicle)}
+          </Words>
+        </Row>
+        <NumberPlate
+          registration={vehicle.registration}
+          size={isDense ? 12 : 14}
         />
-        <Column fill gap="xs">
-          <Row gap="xs">
-            <Words kind="title" numberOfLines={2} style={styles.fill}>
-              {nameBesidePlate(vehicle)}
-            </Words>
-            <Glyph name="chevron-right" color={muted} />
-          </Row>
-          <Row wrap gap="sm">
-            <NumberPlate registration={vehicle.registration} />
-            {pillsFor({ vehicle, deadlines, nearest }).map(pill => (
-              <Pill key={pill.label} solid {...pill} />
-            ))}
-          </Row>
-        </Column>
       </Row>
-      <Row gap="lg" style={styles.deadlines}>
+      {warnings.length > 0 && (
+        <Row wrap gap="sm">
+          {warnings.map(pill => (
+            <Pill key={pill.label} solid {...pill} />
+          ))}
+        </Row>
+      )}
+      <View style={isCramped ? styles.stacked : styles.paired}>
         {deadlines.map(deadline => (
           <Countdown
             key={deadline.kind}
             deadline={deadline}
-            style={styles.fill}
+            isDense={isDense}
+            style={!isCramped && styles[deadline.kind]}
           />
         ))}
-      </Row>
+      </View>
     </Panel>
   );
 }
@@ -77,6 +87,10 @@ function DeadlineCard({ vehicle, deadlines, nearest }) {
 export default memo(DeadlineCard);
 
 const styles = StyleSheet.create({
-  deadlines: { alignItems: 'flex-start' },
-  fill: { flex: 1 },
+  dense: { gap: space.xs, padding: space.md, paddingVertical: space.sm + 2 },
+  shrink: { flexShrink: 1 },
+  paired: { flexDirection: 'row', gap: space.lg },
+  stacked: { gap: space.sm },
+  mot: { flex: 6 },
+  insurance: { flex: 7 },
 });

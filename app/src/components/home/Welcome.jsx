@@ -1,17 +1,18 @@
 import { StyleSheet } from 'react-native';
+import { familiarName } from '@zoneahead/core/format/names';
 import { londonClock } from '@zoneahead/core/time/london';
 import { wordNearest } from '@zoneahead/core/vehicles/reminderWording';
 import { space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useMinute } from '../../hooks/useMinute';
 import { usePalette } from '../../hooks/usePalette';
 import { useProfile } from '../../hooks/useProfile';
 import BrandMark from '../common/BrandMark';
 import Words from '../common/Words';
-import DriveShortcut from '../drive/DriveShortcut';
 import Column from '../layout/Column';
 import NavyHero from '../layout/NavyHero';
 import Row from '../layout/Row';
-import ZoneStanding from './ZoneStanding';
+import HeroActions from './HeroActions';
 
 function greetingAt(clock) {
   if (clock < '04:00' || clock >= '18:00') return 'Good evening';
@@ -22,18 +23,14 @@ function greetingAt(clock) {
 export default function Welcome({ mostUrgent }) {
   const { onHero, onHeroMuted } = usePalette();
   const greeting = greetingAt(londonClock(useMinute()));
-  const firstName = useProfile().profile?.name?.split(' ')[0];
+  const name = useProfile().profile?.name;
+  const isCramped = useIsCramped();
   return (
     <NavyHero style={styles.hero}>
       <Row gap="xs">
-        <Column fill gap="xs">
-          <Words
-            kind="statistic"
-            role="heading"
-            color={onHero}
-            numberOfLines={2}
-          >
-            {firstName ? `${greeting}, ${firstName}` : greeting}
+        <Column fill gap={null}>
+          <Words kind="heading" role="heading" color={onHero} numberOfLines={2}>
+            {name ? `${greeting}, ${familiarName(name)}` : greeting}
           </Words>
           <Words color={onHeroMuted}>
             {mostUrgent?.nearest.level
@@ -41,16 +38,18 @@ export default function Welcome({ mostUrgent }) {
               : 'Know every zone before you reach it'}
           </Words>
         </Column>
-        <BrandMark bare size={56} />
+        {!isCramped && <BrandMark bare size={46} />}
       </Row>
-      <Column>
-        <ZoneStanding />
-        <DriveShortcut />
-      </Column>
+      <HeroActions />
     </NavyHero>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  hero: {
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
 });

@@ -1,72 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
-import { radius, space } from '../../config/tokens';
+import { wordTally } from '@zoneahead/core/vehicles/zonesAffecting';
+import { radius, size, space } from '../../config/tokens';
 import { useDrive } from '../../hooks/useDrive';
-import { useGarage } from '../../hooks/useGarage';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
+import { useZonesAffecting } from '../../hooks/useZonesAffecting';
 import Glyph from '../common/Glyph';
-import RoundButton from '../common/RoundButton';
+import Tappable from '../common/Tappable';
 import Words from '../common/Words';
-import { CATEGORY_ICONS } from '../garage/vehicleLooks';
+import ZoneRoundel from '../common/ZoneRoundel';
 import VehiclePicker from '../garage/VehiclePicker';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
-import LiableZones from './LiableZones';
+import { dotted } from '../trips/tripWording';
 
-/** The vehicle that a drive would be priced for, and how zones treat it. */
-export default function ZoneStanding() {
+function Standing({ name, detail, types = [], icon, onPress }) {
   const styles = useSheet();
   const { onHero, onHeroMuted } = usePalette();
-  const { vehicles } = useGarage();
-  const { vehicle, chooseVehicle } = useDrive();
-  const [isPicking, setIsPicking] = useState(false);
-  if (!vehicle) return null;
   return (
-    <Column gap="sm" style={styles.panel}>
-      <Row>
-        <Glyph
-          name={CATEGORY_ICONS[vehicle.category]}
-          size={32}
-          color={onHero}
-        />
-        <Column accessible fill gap={null}>
-          <Words kind="caption" color={onHeroMuted}>
-            Zone warnings for
-          </Words>
-          <Words kind="title" color={onHero} numberOfLines={1}>
-            {vehicleName(vehicle)}
-          </Words>
-        </Column>
-        {vehicles.length > 1 && (
-          <RoundButton
-            icon="swap-horizontal"
-            label="Drive another vehicle"
-            color={onHero}
-            style={styles.swap}
-            onPress={() => setIsPicking(true)}
-          />
-        )}
+    <Tappable style={styles.panel} onPress={onPress}>
+      <Row wrap spread gap={null}>
+        <Words kind="caption" color={onHeroMuted}>
+          Zone warnings for
+        </Words>
+        <Row gap={null}>
+          {types.map(type => (
+            <Column key={type} style={styles.roundel}>
+              <ZoneRoundel type={type} size={22} />
+            </Column>
+          ))}
+        </Row>
       </Row>
-      <LiableZones vehicle={vehicle} />
+      <Row gap="xs">
+        <Words
+          kind="title"
+          color={onHero}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </Words>
+        <Glyph name={icon} size={20} color={onHero} />
+      </Row>
+      {detail ? (
+        <Words kind="caption" color={onHeroMuted}>
+          {detail}
+        </Words>
+      ) : null}
+    </Tappable>
+  );
+}
+
+function OwnStanding({ vehicle, onChange }) {
+  const [isPicking, setIsPicking] = useState(false);
+  const tally = useZonesAffecting(vehicle);
+  return (
+    <>
+      <Standing
+        name={vehicleName(vehicle)}
+        detail={dotted(...wordTally(tally).map(({ label }) => label))}
+        types={tally.types}
+        icon="chevron-down"
+        onPress={() => setIsPicking(true)}
+      />
       {isPicking && (
         <VehiclePicker
           value={vehicle.id}
-          onChange={chooseVehicle}
+          onChange={onChange}
           onClose={() => setIsPicking(false)}
         />
       )}
-    </Column>
+    </>
+  );
+}
+
+/** The vehicle that a drive would be priced for, and how zones treat it. */
+export default function ZoneStanding() {
+  const navigation = useNavigation();
+  const { vehicle, chooseVehicle } = useDrive();
+  return vehicle ? (
+    <OwnStanding vehicle={vehicle} onChange={chooseVehicle} />
+  ) : (
+    <Standing
+      name="An older car"
+      detail="Add yours to see its own prices"
+      icon="chevron-right"
+      onPress={() => navigation.navigate('AddVehicle')}
+    />
   );
 }
 
 const useSheet = themedSheet(palette => ({
   panel: {
-    gap: space.sm,
-    padding: space.md,
-    borderWidth: 1,
+    minHeight: size.driveTouch,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
     borderRadius: radius.lg,
-    borderColor: palette.heroLine,
     backgroundColor: palette.heroPanel,
   },
-  swap: { backgroundColor: palette.heroPanel },
+  roundel: { marginRight: -space.xs, marginBottom: -space.xs },
+  name: { flexShrink: 1 },
 }));

@@ -2,20 +2,23 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { byUrgency } from '@zoneahead/core/vehicles/deadlines';
 import SyncNotices from '../../components/common/SyncNotices';
+import Words from '../../components/common/Words';
 import DuesSection from '../../components/dues/DuesSection';
+import SettledDues from '../../components/dues/SettledDues';
 import EmptyGarage from '../../components/garage/EmptyGarage';
 import VehicleFeed from '../../components/garage/VehicleFeed';
 import DeadlineCard from '../../components/home/DeadlineCard';
-import Shortcuts from '../../components/home/Shortcuts';
+import NextTrip from '../../components/home/NextTrip';
 import Welcome from '../../components/home/Welcome';
 import Column from '../../components/layout/Column';
 import NavyStatusBar from '../../components/layout/NavyStatusBar';
 import Page from '../../components/layout/Page';
-import Section from '../../components/layout/Section';
-import NextTripCard from '../../components/trips/NextTripCard';
 import { space } from '../../config/tokens';
 import { useGarage } from '../../hooks/useGarage';
 import { useToday } from '../../hooks/useToday';
+
+// With this many vehicles the cards close up, to fit on the first screen.
+const DENSE_FROM = 3;
 
 export default function Dashboard() {
   const { vehicles } = useGarage();
@@ -27,17 +30,32 @@ export default function Dashboard() {
       <VehicleFeed
         data={cards}
         keyExtractor={card => card.vehicle.id}
-        renderCard={card => <DeadlineCard {...card} />}
+        renderCard={card => (
+          <DeadlineCard isDense={cards.length >= DENSE_FROM} {...card} />
+        )}
         empty={<EmptyGarage title="No vehicles yet" />}
+        ListFooterComponent={
+          <Column style={styles.foot}>
+            <SettledDues />
+          </Column>
+        }
         ListHeaderComponent={
           <>
             <Welcome mostUrgent={cards[0]} />
-            <Column gap="xl" style={styles.underHero}>
+            <Column gap="sm" style={styles.underHero}>
               <SyncNotices />
               <DuesSection />
-              <Shortcuts />
-              <NextTripCard />
-              {cards.length > 0 && <Section title="Your deadlines" />}
+              <NextTrip />
+              {cards.length > 0 && (
+                <Words
+                  kind="title"
+                  role="heading"
+                  aria-level={2}
+                  style={styles.heading}
+                >
+                  Your deadlines
+                </Words>
+              )}
             </Column>
           </>
         }
@@ -47,5 +65,11 @@ export default function Dashboard() {
 }
 
 const styles = StyleSheet.create({
-  underHero: { padding: space.lg, paddingBottom: space.md },
+  underHero: {
+    padding: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+  },
+  heading: { marginTop: space.xs },
+  foot: { paddingHorizontal: space.lg },
 });
