@@ -53,6 +53,22 @@ test('offline adds, edits and deletes show at once and after a restart', async (
   expect(selectChosenVehicle(app.getState()).nickname).toBe('Fi');
 });
 
+test('a sync replaces only the vehicles that have changed', async () => {
+  const sync = async nickname => {
+    const sent = [
+      { ...OLD_DIESEL, id: 'diesel' },
+      { ...CLEAN_PETROL, id: 'petrol', nickname },
+    ];
+    await act(garageReceived(sent.map(details => newVehicle(details))));
+    return selectGarage(app.getState());
+  };
+  const before = await sync('Fi');
+  expect(await sync('Fi')).toBe(before);
+  const [diesel, petrol] = await sync('Fifi');
+  expect(diesel).toBe(before[0]);
+  expect(petrol.nickname).toBe('Fifi');
+});
+
 test('a queued vehicle that the server refuses leaves with its reminders', async () => {
   await add({ ...OLD_DIESEL, insuranceExpiry: '2027-06-01' });
   expect(titles('scheduled')).toHaveLength(4);

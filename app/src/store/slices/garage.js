@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { formatRegistration } from '@zoneahead/core/format/registration';
@@ -23,6 +23,12 @@ const VEHICLE_DISCARDED = 'vehicle/discarded';
 const holds = (vehicles, id) => vehicles.some(vehicle => vehicle.id === id);
 const without = (vehicles, id) => vehicles.filter(vehicle => vehicle.id !== id);
 
+/** So that a sync with no news stores, reprices and draws nothing again. */
+function heldIfSame(vehicles, sent) {
+  const held = vehicles.find(({ id }) => id === sent.id);
+  return JSON.stringify(held) === JSON.stringify(sent) ? held : sent;
+}
+
 function takeNews({ vehicles }, news) {
   const held = vehicles.find(({ id }) => id === news.id);
   if (held) Object.assign(held, news);
@@ -32,10 +38,12 @@ const slice = createSlice({
   name: 'garage',
   initialState: { vehicles: [], isLoaded: false },
   reducers: {
-    garageReceived: (state, { payload }) => ({
-      vehicles: [...payload],
-      isLoaded: true,
-    }),
+    garageReceived(state, { payload }) {
+      const held = original(state).vehicles;
+      const vehicles = payload.map(vehicle => heldIfSame(held, vehicle));
+      if (!shallowEqual(vehicles, held)) state.vehicles = vehicles;
+      state.isLoaded = true;
+    },
     vehicleReceived: (state, { payload }) => takeNews(state, payload),
   },
   extraReducers: builder =>
