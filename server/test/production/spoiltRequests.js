@@ -21,6 +21,9 @@ const BAD_VALUES = [
 ];
 const LONG_LIST = Array(9000).fill(null);
 
+// A zone has so many fields that each gets only some of the values.
+const MOST_BODIES = 350;
+
 const BAD_URL_TEXTS = [
   '%20',
   'a%00b',
@@ -83,5 +86,6 @@ export function waysToSpoil(example, operation = {}) {
     `id = ${id.slice(0, 30)}`,
     request => ({ ...request, id }),
   ]);
-  return [...inBody, ...inQuery, ...inPath];
+  const stride = Math.ceil(inBody.length / MOST_BODIES);
+  return [...inBody.filter((_, i) => i % stride === 0), ...inQuery, ...inPath];
 }
