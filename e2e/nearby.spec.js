@@ -82,7 +82,7 @@ test('old prices are marked, and the source takes error reports', async ({
     /148\.9p.*Updated Sun 10 Jan at 09:00\(may be out of date\)$/,
     /149\.9p.*Members only.*Updated Sun 10 Jan at 11:00$/,
   ]);
-  await expect(page.getByText('Average149.4p')).toBeVisible();
+  await expect(page.getByText('Average 149.4p')).toBeVisible();
   await inspectScreen(page, 'fuel-old-price');
   await page.getByRole('link', { name: 'Report an error at gov.uk' }).click();
   expect((await phone.state()).handoffs).toMatchObject([
@@ -178,6 +178,8 @@ test.describe('far from any town', () => {
       await button(page, 'Widen search').click();
     }
     await expect(page.getByText(/within 25 km/)).toBeVisible();
+    await choice(page, '2 km').click();
+    await expect(page.getByText('No car parks within 2 km')).toBeVisible();
   });
 });
 
@@ -203,6 +205,25 @@ test.describe('in the Congestion Charge zone', () => {
 
     await phone.setClock(Date.parse('2027-01-12T18:30:00Z'));
     await expect.poll(nearest).not.toContain('estimate');
+  });
+
+  test('a map dragged away offers to search there', async ({
+    page,
+    driver,
+  }) => {
+    await open(page, driver, 'Parking');
+    await choice(page, '500 m').click();
+    await button(page, 'Map').click();
+    await page
+      .getByRole('region', { name: 'Map of car parks' })
+      .hover({ position: { x: 380, y: 10 } });
+    await page.mouse.down();
+    await page.mouse.move(20, 640, { steps: 4 });
+    await page.mouse.up();
+    await button(page, 'Search this area').click();
+    await expect(
+      page.getByRole('button', { name: /^Near: .* area/ }),
+    ).toBeVisible();
   });
 
   for (const screen of ['Parking', 'Fuel']) {
@@ -268,7 +289,8 @@ test.describe('with location refused', () => {
     ).toBeVisible();
     await expect(cards(page).first()).toBeVisible();
 
-    await button(page, 'Clear Near').click();
+    await button(page, 'Near: Leeds').click();
+    await button(page, 'Current location').click();
     await expect(refusal).toBeVisible();
     await phone.setPermission('location', 'granted');
     await expect(cards(page).first()).toBeVisible();

@@ -30,8 +30,9 @@ test('a saved trip shows on Home, and its notification starts the drive', async 
   await openPlan({ page, driver }, OLD_DIESEL);
   await leaveAt(page, '2027-01-12', '10:10');
   await priceTrip(page, null, 'Brixton');
-  await button(page, 'Save').click();
-  await expect(button(page, 'Cancel trip')).toBeVisible();
+  await button(page, 'Save').dblclick({ delay: 60 });
+  await expect(button(page, 'Saved')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect.poll(statusesOf(driver, 'upcoming')).toEqual(['planned']);
   await inspectScreen(page, 'trip-saved');
 
@@ -80,6 +81,30 @@ test('starting an evening trip in the morning warns of the higher price', async 
   await inspectScreen(page, 'trip-leave-now');
   await button(page, 'Start anyway').click();
   await expect(button(page, 'End drive')).toBeVisible();
+});
+
+test('a missed trip asks for no payment, and can be moved with no signal', async ({
+  page,
+  phone,
+  driver,
+}) => {
+  await openPlan({ page, driver }, OLD_DIESEL);
+  await priceTrip(page, null, 'Brixton');
+  await button(page, 'Save').click();
+  await expect.poll(statusesOf(driver, 'upcoming')).toEqual(['planned']);
+  await phone.setOnline(false);
+  await phone.setClock(Date.parse('2027-01-12T13:00Z'));
+  await expect(shown(page, "This trip's time has passed")).toBeVisible();
+  await expect(total(page)).toBeHidden();
+
+  await page.getByRole('button', { name: 'Change time' }).click();
+  await leaveAt(page, '2027-01-12', '20:00');
+  await inspectScreen(page, 'trip-departure');
+  await button(page, 'Update the price').click();
+  await expect(total(page)).toHaveText('£12.50');
+  await expect
+    .poll(tripNotices(phone))
+    .toMatchObject([{ fireAt: Date.parse('2027-01-12T20:00Z') }]);
 });
 
 test('a trip is saved and cancelled offline, and can be planned again', async ({

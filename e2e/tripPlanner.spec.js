@@ -52,6 +52,7 @@ test('places come from a search, the recent list, a swap or the map', async ({
       .filter({ hasText: /Newport.*Wales/ })
       .first(),
   ).toBeVisible();
+  await expect(shown(page, 'No exact match')).toBeVisible();
   await inspectScreen(page, 'places-matches');
   await searchBox(page).fill('kingscross');
   await matches(page).filter({ hasText: "King's Cross station" }).click();
@@ -71,6 +72,7 @@ test('places come from a search, the recent list, a swap or the map', async ({
       timeout: 1000,
     });
   }).toPass();
+  await expect(finder).toContainText('Zones here: ULEZ');
   await inspectScreen(page, 'places-map');
   await button(finder, 'Use this point').click();
   await expect(endField(page, 'To')).toContainText('Camden Town area');
@@ -78,6 +80,19 @@ test('places come from a search, the recent list, a swap or the map', async ({
   await priceTrip(page);
   await expect(total(page)).toHaveText('£12.50');
   await inspectScreen(page, 'trip-no-vehicle');
+});
+
+test('a slow plan does not pull the driver away from another tab', async ({
+  page,
+  driver,
+}) => {
+  await openPlan({ page, driver });
+  const held = new Promise(hold => page.route('**/trips/plan', hold));
+  await priceTrip(page, null, 'Brixton');
+  await openTab(page, 'Garage');
+  await (await held).continue();
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+  await expect(button(page, 'Add a vehicle')).toBeVisible();
 });
 
 test('each failure has its own message, and the form keeps its values', async ({

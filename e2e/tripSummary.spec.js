@@ -34,6 +34,7 @@ test('Acceptance 5: an old diesel crossing London on a weekday owes both charges
   await expect(total(page)).toHaveText('£30.50');
   const congestion = billLine(page, 'Congestion Charge');
   await expect(congestion).toContainText('Pay £18 by midnight tomorrow');
+  await expect(congestion).toContainText('on Wed 13 Jan');
   await expect(congestion.getByRole('link')).toHaveText(/Pay at tfl.gov.uk/);
   await inspectScreen(page, 'trip-summary');
   await scrollTo(page, 'Along the way');
@@ -41,7 +42,7 @@ test('Acceptance 5: an old diesel crossing London on a weekday owes both charges
   await scrollTo(page, 'What to pay');
   await inspectScreen(page, 'trip-bill');
 
-  await page.getByRole('radio', { name: /Save £18, \+\d+ min/ }).click();
+  await page.getByRole('radio', { name: /Save £18, \+\d+\smin/ }).click();
   await expect(total(page)).toHaveText('£12.50');
   await expect(zoneStep(page, 'Congestion Charge')).toBeHidden();
   await expect(
@@ -119,13 +120,46 @@ test('a ban stands out, and neither it nor a toll is called free', async ({
   await inspectScreen(page, 'trip-toll');
 });
 
+test("parking and zone details answer for the trip's vehicle and arrival", async ({
+  page,
+  driver,
+}) => {
+  await openPlan({ page, driver }, CLEAN_PETROL, EURO_5_DIESEL);
+  const carParks = page.getByTestId('nearby-place');
+  await page.getByRole('button', { name: /^Vehicle: Ford Fiesta/ }).click();
+  await page.getByRole('radio', { name: 'Passat' }).click();
+  await leaveAt(page, '2027-01-16', '08:00');
+  await priceTrip(page, 'Reading', 'Soho');
+
+  await zoneStep(page, 'Congestion Charge').getByRole('button').click();
+  await expect(shown(page, 'On this trip: nothing to pay')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Parking near the destination').click();
+  await expect(shown(page, 'Arriving Sat 16 Jan')).toBeVisible();
+  await expect(carParks.first()).toContainText('ULEZ£12.50 estimate');
+
+  await button(page, 'Back').click();
+  await expect(total(page)).toBeVisible();
+  await button(page, 'Back').click();
+  await priceTrip(page, 'Carlisle', 'Merchant City');
+  await button(page, 'Find parking outside').click();
+  const banned = carParks.filter({ hasText: 'Do not enter' });
+  await expect(carParks.first()).toBeVisible();
+  await expect(banned).toHaveCount(0);
+  await inspectScreen(page, 'parking-outside');
+  await page.getByRole('switch', { name: 'Avoid the Glasgow LEZ' }).click();
+  await expect(banned.first()).toBeVisible();
+});
+
 test('a van pays in Bath and Bristol, and a car only in Bristol', async ({
   page,
   driver,
 }) => {
   await openPlan({ page, driver }, OLD_VAN, EURO_5_DIESEL);
   async function chooseVehicle(name) {
-    await page.getByRole('button', { name: /^Vehicle:/ }).click();
+    await page
+      .getByRole('button', { name: /^Vehicle:|Change vehicle/ })
+      .click();
     await page.getByRole('radio', { name }).click();
   }
   await chooseVehicle('Vivaro');

@@ -5,3 +5,6 @@ export const listOf = items =>
   items.length < 2
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
+
+/** Keeps words together on one line. */
+export const unbroken = text => text.replaceAll(' ', '\u00a0');

@@ -41,12 +41,7 @@ export function rankStations(stations, grade, order) {
 }
 
 /** Of one or more ranked stations. */
-export function priceSpread(stations) {
-  const prices = stations.map(station => station.price);
-  const total = prices.reduce((sum, price) => sum + price);
-  return {
-    lowest: Math.min(...prices),
-    average: Math.round(total / prices.length),
-    highest: Math.max(...prices),
-  };
+export function averagePrice(stations) {
+  const total = stations.reduce((sum, { price }) => sum + price, 0);
+  return Math.round(total / stations.length);
 }

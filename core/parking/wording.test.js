@@ -1,7 +1,7 @@
 import { at, OLD_DIESEL, vehicle, zone } from '../zones/test/catalogue.js';
 import { describeOpening } from './opening.js';
 import { whereabouts } from './whereabouts.js';
-import { costOfEntering } from './zoneCost.js';
+import { costOfEntering, zonesWorthAvoiding } from './zoneCost.js';
 
 const TUESDAY = at('2027-01-12 10:00');
 
@@ -26,6 +26,19 @@ test.each([
     text,
     isOpen: text.startsWith('Open'),
   });
+});
+
+test('hours are judged at a later arrival, and its day is named from today', () => {
+  const arriving = clock =>
+    describeOpening(
+      [span('13 07:00', '13 19:00')],
+      TUESDAY,
+      at(`2027-01-13 ${clock}`),
+    ).text;
+  expect(arriving('09:00')).toBe('Open on arrival · 07:00 to 19:00');
+  expect(arriving('06:00')).toBe(
+    'Closed on arrival · opens tomorrow 07:00 to 19:00',
+  );
 });
 
 test('hours that are unknown, or have run out, say nothing', () => {
@@ -62,6 +75,16 @@ describe('the cost of driving to a place', () => {
   test('is nothing for a clean car in the evening', () => {
     const clean = vehicle('car', 'petrol', '2019-04-08');
     expect(costOfEntering(london, clean, at('2027-01-12 19:00'))).toBeNull();
+  });
+
+  test('can be avoided where some places are outside, or the zone bans', () => {
+    const [ccz, ...outer] = london;
+    const glasgow = zone('glasgow-lez');
+    const avoid = (...places) =>
+      zonesWorthAvoiding(places, OLD_DIESEL, TUESDAY);
+    expect(avoid(london, outer)).toEqual([ccz]);
+    expect(avoid(outer, outer)).toEqual([]);
+    expect(avoid([glasgow])).toEqual([glasgow]);
   });
 
   test('is a warning where the vehicle is banned', () => {

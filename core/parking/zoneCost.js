@@ -27,3 +27,14 @@ export function costOfEntering(zones, vehicle, time) {
     verdict: verdicts[outcome],
   };
 }
+
+/**
+ * Given the zones round each of some places, those worth keeping out of: any
+ * that bans the vehicle, and any that charges it but leaves a place outside.
+ */
+export const zonesWorthAvoiding = (zonesByPlace, vehicle, time) =>
+  [...new Set(zonesByPlace.flat())].filter(zone => {
+    const { outcome } = assessZone(zone, vehicle, time);
+    const isEverywhere = zonesByPlace.every(zones => zones.includes(zone));
+    return outcome === 'ban' || (outcome === 'charge' && !isEverywhere);
+  });

@@ -45,6 +45,13 @@ export const momentField = () =>
     text => text == null || isCalendarDate(ISO_MOMENT.exec(text)?.[1]),
   );
 
+export const momentThisCentury = () =>
+  momentField().test(
+    'this-century',
+    'Check the year',
+    text => text == null || text.startsWith('20'),
+  );
+
 export function numberField(min, max) {
   const message = `Enter a number from ${min} to ${max}`;
   return number().typeError(message).min(min, message).max(max, message);

@@ -1,5 +1,10 @@
 import { object } from 'yup';
-import { positionFields, wholeNumberField } from './fields.js';
+import { USUAL_PARKING_RADIUS_M } from '../parking/carParks.js';
+import {
+  momentThisCentury,
+  positionFields,
+  wholeNumberField,
+} from './fields.js';
 
 export const WIDEST_SEARCH_M = 50_000;
 
@@ -8,3 +13,8 @@ export const nearbyRules = usualRadiusM =>
     ...positionFields,
     radiusM: wholeNumberField(100, WIDEST_SEARCH_M).default(usualRadiusM),
   });
+
+/** Opening hours are given for `at`, or else for now. */
+export const parkingRules = nearbyRules(USUAL_PARKING_RADIUS_M).shape({
+  at: momentThisCentury(),
+});

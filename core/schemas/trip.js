@@ -9,7 +9,7 @@ import { TRIP_STATUSES } from '../trips/tripStatus.js';
 import {
   idField,
   listField,
-  momentField,
+  momentThisCentury,
   numberField,
   textField,
   wholeNumberField,
@@ -41,11 +41,7 @@ export const PRICING_FACTS = [
   'exemptZoneIds',
 ];
 
-const departure = momentField().test(
-  'this-century',
-  'Check the year',
-  text => text == null || text.startsWith('20'),
-);
+const departure = momentThisCentury();
 
 const roadNames = listField(
   textField(LONGEST_LABEL).required(),
@@ -68,17 +64,21 @@ const journeyRules = object({
   departAt: departure.required('Choose when you leave'),
 });
 
-/** In the form, an end can be the current location, which has no position yet. */
-export const planFormRules = now =>
+export const departureFormRules = now =>
   object({
-    origin: object().required(NO_ORIGIN),
-    destination: object().required(NO_DESTINATION),
     time: string().test(
       'to-come',
       'That time has passed',
       (time, { parent: { isLater, date } }) =>
         !isLater || londonTime(date, time) > now - MINUTE_MS,
     ),
+  });
+
+/** In the form, an end can be the current location, which has no position yet. */
+export const planFormRules = now =>
+  departureFormRules(now).shape({
+    origin: object().required(NO_ORIGIN),
+    destination: object().required(NO_DESTINATION),
   });
 
 /** It carries the vehicle's facts, since the server may not have it yet. */

@@ -2,8 +2,14 @@
 // of each turn-to-turn stretch. Within a stretch the speed is taken as even.
 import { metresBetween } from '../geometry/distance.js';
 import { decodeRoute } from '../geometry/routeLine.js';
+import { MINUTE_MS } from '../time/units.js';
 
 export const durationOf = ({ timing }) => timing[timing.length - 1][1];
+
+/** Rounded once, so that arrivals and differences agree with the times shown. */
+export const minutesOf = trip => Math.round(durationOf(trip) / 60);
+
+export const arrivalOf = trip => trip.departAt + minutesOf(trip) * MINUTE_MS;
 
 /** Metres from the start to each point. */
 export function distancesAlong(points) {

@@ -12,3 +12,9 @@ export const isOpen = ({ status }) =>
 export const isUpcoming = ({ status, departAt }, now) =>
   status === 'driving' ||
   (status === 'planned' && departAt >= now - LATE_START_MS);
+
+export const isMissed = (trip, now) => isOpen(trip) && !isUpcoming(trip, now);
+
+/** As far as the app knows, the trip never happened, so nothing is owed. */
+export const isUndriven = (trip, now) =>
+  trip.status === 'cancelled' || isMissed(trip, now);

@@ -71,6 +71,16 @@ describe('opening hours', () => {
     expect(await carParkAt(time, hours)).toMatchObject({ openNow });
   });
 
+  test('are those of a later arrival, when one is given', async () => {
+    await carParkAt('2027-01-12T10:00Z', 'Mo-Fr 08:00-18:00');
+    const driver = await server.signUp();
+    const { body } = await driver.api
+      .post('/parking/search')
+      .send({ ...YORK, at: '2027-03-06T10:00:00Z' });
+    expect(body.places[0].openNow).toBe(false);
+    expect(body.places[0].openings[0].from).toBe('2027-03-08T08:00:00.000Z');
+  });
+
   test('follow British Summer Time', async () => {
     expect(await carParkAt('2027-07-06T17:30Z', '08:00-18:00')).toMatchObject({
       openNow: false,

@@ -11,9 +11,9 @@ const OFFLINE = { kind: 'offline' };
 
 /**
  * Searches around `place`, or around the driver when that is null. Widening
- * lasts until the place or the usual radius changes.
+ * lasts until the place or the usual radius changes. `at` is a later arrival.
  */
-export function useNearbySearch(subject, usualRadiusM, firstPlace) {
+export function useNearbySearch(subject, usualRadiusM, firstPlace, at) {
   const [place, setPlace] = useState(
     Number.isFinite(firstPlace?.lat) ? firstPlace : null,
   );
@@ -28,7 +28,7 @@ export function useNearbySearch(subject, usualRadiusM, firstPlace) {
   const centre = place ?? (here.isLoading ? null : here.data);
   const found = useRemote(
     searchAround,
-    centre ? { subject, lat: centre.lat, lng: centre.lng, radiusM } : null,
+    centre ? { subject, lat: centre.lat, lng: centre.lng, radiusM, at } : null,
   );
   const isOnline = useIsOnline();
   const locatingFault = isOnline ? here.fault : OFFLINE;
@@ -39,6 +39,7 @@ export function useNearbySearch(subject, usualRadiusM, firstPlace) {
     radiusM,
     widerRadiusM,
     widen: () => setWidened({ place, from: usualRadiusM, to: widerRadiusM }),
+    narrow: () => setWidened({}),
     result: centre && !found.isLoading ? found.data : undefined,
     fault: centre ? found.fault : locatingFault,
     retry() {

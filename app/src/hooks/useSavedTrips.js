@@ -12,12 +12,10 @@ import {
   selectTrip,
   selectTrips,
 } from '../store/slices/trips';
-import { refreshZoneTable } from '../store/slices/zoneTable';
 import { toastProblem } from '../utils/toasts';
 import { useMinute } from './useMinute';
 import { useRemote } from './useRemote';
 import { useTask } from './useTask';
-import { useZones } from './useZones';
 
 /** The trips on the phone: `upcoming` soonest first, `past` latest first. */
 export function useSavedTrips() {
@@ -67,10 +65,4 @@ export function useTripWrites() {
     save: trip => write(saveTrip(trip)),
     change: (id, changes) => write(changeTrip(id, changes)),
   };
-}
-
-/** Fetches the zone table, if a trip is opened before the phone has one. */
-export function useZonesForTrip() {
-  const { isLoaded } = useZones();
-  return { isLoaded, ...useRemote(refreshZoneTable, isLoaded ? null : {}) };
 }

@@ -21,5 +21,8 @@ export function useZones() {
   );
 }
 
-/** Asks for the table now, for a screen that has none to show. */
-export const useZoneDownload = () => useRemote(refreshZoneTable);
+/** Fetches the table, for a screen that opens before the phone has one. */
+export function useAwaitedZones() {
+  const { isLoaded } = useZones();
+  return { isLoaded, ...useRemote(refreshZoneTable, isLoaded ? null : {}) };
+}

@@ -37,20 +37,21 @@ function workOutOpenings([text, nation, lat, lon], today) {
 }
 
 // Parsing is slow, and a few spellings cover most places.
-let known = { today: null };
+const known = new Map();
+const MOST_KNOWN = 20_000;
 
 function openingsAround(today, text, place) {
-  if (known.today !== today) known = { today, openings: new Map() };
+  if (known.size > MOST_KNOWN) known.clear();
   // The position serves only for sunrise and sunset.
   const sunPlace = /sun[rs]|dawn|dusk/i.test(text)
     ? [place.lat.toFixed(), place.lng.toFixed()]
     : [];
   const question = [text, roughNationAt(place), ...sunPlace];
-  const key = question.join('\n');
-  if (!known.openings.has(key)) {
-    known.openings.set(key, workOutOpenings(question, today));
+  const key = [today, ...question].join('\n');
+  if (!known.has(key)) {
+    known.set(key, workOutOpenings(question, today));
   }
-  return known.openings.get(key);
+  return known.get(key);
 }
 
 /**

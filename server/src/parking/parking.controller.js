@@ -1,6 +1,5 @@
 import { Bind, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
-import { USUAL_PARKING_RADIUS_M } from '@zoneahead/core/parking/carParks';
-import { nearbyRules } from '@zoneahead/core/schemas/nearby';
+import { parkingRules } from '@zoneahead/core/schemas/nearby';
 import { ValidBody } from '../http/input.js';
 import { ParkingService } from './parking.service.js';
 
@@ -13,7 +12,7 @@ export class ParkingController {
 
   @Post('search')
   @HttpCode(200)
-  @Bind(ValidBody(nearbyRules(USUAL_PARKING_RADIUS_M)))
+  @Bind(ValidBody(parkingRules))
   search(search) {
     return this.parking.around(search);
   }

@@ -13,7 +13,7 @@ export class ParkingService {
 
   async around(search) {
     const { places, hasMore } = await findCarParks(this.database, search);
-    const now = this.clock.now();
-    return { places: places.map(place => withOpenings(place, now)), hasMore };
+    const at = search.at ? Date.parse(search.at) : this.clock.now();
+    return { places: places.map(place => withOpenings(place, at)), hasMore };
   }
 }

@@ -1,19 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countOf, formatMetres } from '@zoneahead/core/format/amounts';
 import { whereabouts } from '@zoneahead/core/parking/whereabouts';
 import { space } from '../../config/tokens';
 import { useFootRoom } from '../../hooks/useFootRoom';
 import { useMinute } from '../../hooks/useMinute';
 import { useZoneCost } from '../../hooks/useZoneCost';
 import ActionButton from '../common/ActionButton';
-import Words from '../common/Words';
 import Column from '../layout/Column';
 import Page from '../layout/Page';
 import Row from '../layout/Row';
+import VehicleSwitch from '../trips/VehicleSwitch';
 import FinderMap from './FinderMap';
-import PricedVehicle from './PricedVehicle';
+import ResultLine from './ResultLine';
 import SearchCentre from './SearchCentre';
 import SearchState from './SearchState';
 
@@ -21,18 +20,21 @@ const Gap = () => <View style={styles.gap} />;
 
 /**
  * A page of nearby `places`, as a list or on a map. `subject` describes them as
- * `{ title, noun, icon, idOf, nameOf, Card, Pin, Overview }`, and `search` is
- * from useNearbySearch. Zone charges are those of `vehicle`.
+ * `{ title, noun, icon, idOf, nameOf, Card, Pin }`, and `search` is
+ * from useNearbySearch. Zone charges are those of `vehicle` at `arriveAt`, or now.
  */
 export default function Finder({
   subject,
   search,
   places,
   vehicle,
+  arriveAt,
   onChangeVehicle,
   onChoose,
   intro,
   controls,
+  listControls,
+  headline,
   sorting,
   emptyAdvice,
   credit,
@@ -41,7 +43,8 @@ export default function Finder({
   const [isPicking, setIsPicking] = useState(false);
   const footRoom = useFootRoom();
   const now = useMinute();
-  const zoneCostAt = useZoneCost(vehicle, now);
+  const time = arriveAt ?? now;
+  const zoneCostAt = useZoneCost(vehicle, time);
   const { result } = search;
   const entries = useMemo(
     () =>
@@ -56,18 +59,29 @@ export default function Finder({
 
   const hasEntries = entries.length > 0;
   const renderCard = entry => (
-    <subject.Card {...entry} now={now} onPress={() => onChoose(entry.place)} />
+    <subject.Card
+      {...entry}
+      now={now}
+      time={time}
+      onPress={() => onChoose(entry.place)}
+    />
   );
   const searchFields = (
     <>
-      <Row>
+      <Row wrap gap="sm">
         <SearchCentre
           search={search}
+          vehicle={vehicle}
+          time={time}
           isPicking={isPicking}
           setIsPicking={setIsPicking}
         />
-        {vehicle && onChangeVehicle && (
-          <PricedVehicle vehicle={vehicle} onChange={onChangeVehicle} />
+        {onChangeVehicle && (
+          <VehicleSwitch
+            vehicle={vehicle}
+            plateSize={12}
+            onChange={onChangeVehicle}
+          />
         )}
       </Row>
       {controls}
@@ -83,19 +97,6 @@ export default function Finder({
       onPress={() => setWantsMap(!wantsMap)}
     />
   );
-  const summary = hasEntries && (
-    <>
-      {subject.Overview && <subject.Overview places={places} />}
-      <Row spread>
-        <Words muted kind="strong" role="status" style={styles.count}>
-          {result.hasMore && 'Nearest '}
-          {countOf(entries.length, subject.noun)} within{' '}
-          {formatMetres(search.radiusM)}
-        </Words>
-        {sorting && <View style={styles.sorting}>{sorting}</View>}
-      </Row>
-    </>
-  );
 
   return (
     <Page fixed title={subject.title} trailing={viewSwitch}>
@@ -105,7 +106,7 @@ export default function Finder({
             {searchFields}
           </Column>
           <FinderMap
-            {...{ subject, search, entries, vehicle, now, renderCard }}
+            {...{ subject, search, entries, vehicle, time, renderCard }}
           />
         </>
       ) : (
@@ -123,7 +124,14 @@ export default function Finder({
             <Column gap="sm" style={styles.header}>
               {intro}
               {searchFields}
-              {summary}
+              {listControls}
+              {hasEntries && (
+                <ResultLine
+                  count={entries.length}
+                  noun={subject.noun}
+                  {...{ search, headline, sorting }}
+                />
+              )}
             </Column>
           }
           ListEmptyComponent={
@@ -153,7 +161,5 @@ const styles = StyleSheet.create({
   },
   list: { paddingHorizontal: space.lg },
   header: { paddingTop: space.xs, paddingBottom: space.sm },
-  count: { flexShrink: 1, paddingVertical: space.xs },
-  sorting: { width: '54%', maxWidth: 190 },
   gap: { height: space.md },
 });

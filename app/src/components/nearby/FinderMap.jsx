@@ -1,10 +1,13 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { metresBetween } from '@zoneahead/core/geometry/distance';
 import { spacedOut } from '@zoneahead/core/parking/pinSpacing';
-import { space } from '../../config/tokens';
+import { shadow, space } from '../../config/tokens';
 import { useDevice } from '../../hooks/useDevice';
 import { useFootRoom } from '../../hooks/useFootRoom';
+import { usePointLabel } from '../../hooks/usePlaceSearch';
 import { useZoneAreas } from '../../hooks/useZoneAreas';
+import ActionButton from '../common/ActionButton';
 import CarPuck from '../map/CarPuck';
 import PlacePin from '../places/PlacePin';
 
@@ -18,7 +21,7 @@ export default function FinderMap({
   search,
   entries,
   vehicle,
-  now,
+  time,
   renderCard,
 }) {
   const { MapCanvas } = useDevice();
@@ -27,8 +30,12 @@ export default function FinderMap({
   const initialCamera = { ...centre, zoom: FIRST_ZOOM };
   const [camera, setCamera] = useState(initialCamera);
   const [chosenId, setChosenId] = useState(null);
-  const areas = useZoneAreas({ vehicle, time: now, zoom: camera.zoom });
+  const areas = useZoneAreas({ vehicle, time, zoom: camera.zoom });
   const chosen = entries.find(entry => entry.id === chosenId) ?? entries[0];
+  const [hasPanned, setHasPanned] = useState(false);
+  const isElsewhere =
+    hasPanned && metresBetween(camera, centre) > search.radiusM / 2;
+  const moving = usePointLabel(search.setPlace);
 
   // Each search opens a new map, so it is framed once and then left alone.
   const [fitTo] = useState(() => [
@@ -61,17 +68,30 @@ export default function FinderMap({
 
   return (
     <>
-      <MapCanvas
-        label={`Map of ${subject.noun}s`}
-        style={styles.map}
-        padding={PADDING}
-        initialCamera={initialCamera}
-        fitTo={fitTo}
-        areas={areas}
-        markers={markers}
-        onMarkerPress={setChosenId}
-        onCameraChange={setCamera}
-      />
+      <View style={styles.map}>
+        <MapCanvas
+          label={`Map of ${subject.noun}s`}
+          style={styles.map}
+          padding={PADDING}
+          initialCamera={initialCamera}
+          fitTo={fitTo}
+          areas={areas}
+          markers={markers}
+          onMarkerPress={setChosenId}
+          onPan={() => setHasPanned(true)}
+          onCameraChange={setCamera}
+        />
+        {isElsewhere && (
+          <ActionButton
+            label="Search this area"
+            icon="magnify"
+            scale="small"
+            isBusy={moving.isBusy}
+            style={styles.searchHere}
+            onPress={() => moving.run(camera)}
+          />
+        )}
+      </View>
       <View style={[styles.dock, { paddingBottom: useFootRoom() }]}>
         {renderCard(chosen)}
       </View>
@@ -81,5 +101,11 @@ export default function FinderMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
+  searchHere: {
+    position: 'absolute',
+    top: space.md,
+    alignSelf: 'center',
+    ...shadow.raised,
+  },
   dock: { padding: space.lg, paddingTop: space.md },
 });

@@ -39,8 +39,8 @@ function ZoneStrip({ outcome, zoneNames, verdict }) {
   );
 }
 
-function openingDetail({ openings }, now) {
-  const opening = describeOpening(openings, now);
+function openingDetail({ openings }, now, time) {
+  const opening = describeOpening(openings, now, time);
   return (
     opening && {
       icon: 'clock-outline',
@@ -54,6 +54,7 @@ function openingDetail({ openings }, now) {
 export default function NearbyCard({
   place,
   now,
+  time,
   zoneCost,
   icon,
   title,
@@ -64,7 +65,7 @@ export default function NearbyCard({
   onPress,
   children,
 }) {
-  const shown = [openingDetail(place, now), ...details].filter(Boolean);
+  const shown = [openingDetail(place, now, time), ...details].filter(Boolean);
   return (
     <Panel testID="nearby-place" accessibilityHint={hint} onPress={onPress}>
       <Row>

@@ -1,9 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import PickerField from '../common/PickerField';
 import PlaceSearch from '../places/PlaceSearch';
 
 /** Where the search is centred, and the way to move it. */
-export default function SearchCentre({ search, isPicking, setIsPicking }) {
+export default function SearchCentre({
+  search,
+  isPicking,
+  setIsPicking,
+  ...pricing
+}) {
   const { place } = search;
   function moveTo(next) {
     setIsPicking(false);
@@ -15,12 +20,12 @@ export default function SearchCentre({ search, isPicking, setIsPicking }) {
         label="Near"
         icon="magnify"
         text={place?.label ?? 'Current location'}
-        style={styles.field}
+        style={{ flexGrow: 1, flexBasis: useIsCramped() ? '100%' : 0 }}
         onPress={() => setIsPicking(true)}
-        onClear={place ? () => moveTo(null) : undefined}
       />
       {isPicking && (
         <PlaceSearch
+          {...pricing}
           title="Search near"
           onPick={moveTo}
           onPickHere={() => moveTo(null)}
@@ -30,5 +35,3 @@ export default function SearchCentre({ search, isPicking, setIsPicking }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1 } });

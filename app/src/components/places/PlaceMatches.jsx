@@ -1,11 +1,20 @@
+import ActionButton from '../common/ActionButton';
 import FaultState from '../common/FaultState';
 import GhostCards from '../common/GhostCards';
 import RowGroup from '../common/RowGroup';
 import StateMessage from '../common/StateMessage';
+import Words from '../common/Words';
+import Column from '../layout/Column';
 import PlaceRow from './PlaceRow';
 
 export default function PlaceMatches({ search, onPick, onOpenMap }) {
   const { matches, near, fault, isLoading, retry } = search;
+  const toMap = {
+    label: 'Choose on the map',
+    icon: 'map-marker-radius-outline',
+    look: 'tonal',
+    onPress: onOpenMap,
+  };
   if (fault) {
     return (
       <FaultState
@@ -16,12 +25,30 @@ export default function PlaceMatches({ search, onPick, onOpenMap }) {
     );
   }
   if (matches.length) {
+    const areGuesses = matches.every(place => place.isGuess);
     return (
-      <RowGroup role="group" aria-label="Matching places" aria-busy={isLoading}>
-        {matches.map(place => (
-          <PlaceRow key={place.id} place={place} near={near} onPick={onPick} />
-        ))}
-      </RowGroup>
+      <Column>
+        {areGuesses && (
+          <Words muted kind="strong" role="status">
+            No exact match. Is it one of these?
+          </Words>
+        )}
+        <RowGroup
+          role="group"
+          aria-label="Matching places"
+          aria-busy={isLoading}
+        >
+          {matches.map(place => (
+            <PlaceRow
+              key={place.id}
+              place={place}
+              near={near}
+              onPick={onPick}
+            />
+          ))}
+        </RowGroup>
+        {areGuesses && <ActionButton {...toMap} />}
+      </Column>
     );
   }
   return isLoading ? (
@@ -30,13 +57,8 @@ export default function PlaceMatches({ search, onPick, onOpenMap }) {
     <StateMessage
       icon="map-search-outline"
       title="No UK place matches"
-      message="Try the town or postcode, or find the spot on the map."
-      action={{
-        label: 'Choose on the map',
-        icon: 'map-marker-radius-outline',
-        look: 'tonal',
-        onPress: onOpenMap,
-      }}
+      message="Check the spelling, try the nearest town, or find the spot on the map."
+      action={toMap}
     />
   );
 }

@@ -9,7 +9,8 @@ import SearchPage from './SearchPage';
 
 /**
  * Covers the screen until the driver picks a `{ lat, lng, label }`. Given
- * `onPickHere`, it also offers the current location. Render it only while open.
+ * `onPickHere`, it also offers the current location. Its map shows zones as they
+ * are for `vehicle` at `time`, or now. Render it only while open.
  */
 export default function PlaceSearch(props) {
   // State lives inside the Portal, which would hand typed text on a frame late.
@@ -20,7 +21,7 @@ export default function PlaceSearch(props) {
   );
 }
 
-function Finder({ title, onPick, onPickHere, onClose }) {
+function Finder({ title, vehicle, time, onPick, onPickHere, onClose }) {
   const [text, setText] = useState('');
   const [isOnMap, setIsOnMap] = useState(false);
   const search = usePlaceSearch(text);
@@ -33,12 +34,21 @@ function Finder({ title, onPick, onPickHere, onClose }) {
     onPick({ lat: place.lat, lng: place.lng, label: place.label });
   }
 
+  function pickIfCertain() {
+    const { matches, isSearching, isLoading } = search;
+    const isCertain = matches.length === 1 && !matches[0].isGuess;
+    if (isSearching && !isLoading && isCertain) pick(matches[0]);
+  }
+
   return (
     <Cover title={title} onBack={goBack}>
       {isOnMap ? (
-        <PointPicker near={search.near} onPick={onPick} />
+        <PointPicker
+          near={(search.isSearching && search.matches[0]) || search.near}
+          {...{ vehicle, time, onPick }}
+        />
       ) : (
-        <SearchPage text={text} onChangeText={setText}>
+        <SearchPage text={text} onChangeText={setText} onSubmit={pickIfCertain}>
           {search.isSearching ? (
             <PlaceMatches search={search} onPick={pick} onOpenMap={openMap} />
           ) : (

@@ -1,9 +1,13 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { listOf } from '@zoneahead/core/format/words';
 import { space } from '../../config/tokens';
 import { useDevice } from '../../hooks/useDevice';
 import { useFootRoom } from '../../hooks/useFootRoom';
+import { useMinute } from '../../hooks/useMinute';
 import { usePointLabel } from '../../hooks/usePlaceSearch';
+import { useZoneAreas } from '../../hooks/useZoneAreas';
+import { useZones } from '../../hooks/useZones';
 import ActionButton from '../common/ActionButton';
 import Words from '../common/Words';
 import Column from '../layout/Column';
@@ -20,23 +24,38 @@ const pinAt = point => ({
   view: <PlacePin />,
 });
 
-export default function PointPicker({ near, onPick }) {
+function describePoint(point, { index, zoneById }) {
+  if (!point) return 'Tap the map to drop a pin.';
+  const names = index.zonesAt(point).map(id => zoneById(id).shortName);
+  const inside = names.length ? `Zones here: ${listOf(names)}. ` : '';
+  return `${inside}Tap again to move the pin.`;
+}
+
+export default function PointPicker({ near, vehicle, time, onPick }) {
   const { MapCanvas } = useDevice();
   const [point, setPoint] = useState(null);
   const markers = useMemo(() => (point ? [pinAt(point)] : []), [point]);
+  const initialCamera = near
+    ? { lat: near.lat, lng: near.lng, zoom: TOWN_ZOOM }
+    : WHOLE_UK;
+  const [zoom, setZoom] = useState(initialCamera.zoom);
+  const now = useMinute();
+  const areas = useZoneAreas({ vehicle, time: time ?? now, zoom });
   const labelling = usePointLabel(onPick);
   return (
     <>
       <MapCanvas
         label="Map for choosing a point"
         style={styles.map}
-        initialCamera={near ? { ...near, zoom: TOWN_ZOOM } : WHOLE_UK}
+        initialCamera={initialCamera}
+        areas={areas}
         markers={markers}
         onPress={setPoint}
+        onCameraChange={camera => setZoom(camera.zoom)}
       />
       <Column style={[styles.footer, { paddingBottom: useFootRoom() }]}>
-        <Words centred muted>
-          {point ? 'Tap again to move the pin.' : 'Tap the map to drop a pin.'}
+        <Words centred muted role="status">
+          {describePoint(point, useZones())}
         </Words>
         <ActionButton
           label="Use this point"

@@ -10,7 +10,7 @@ const LABEL = 'Town, street, station or postcode';
 const Cross = ({ color }) => <Glyph name="close" color={color} />;
 
 /** The search box, with whatever it finds scrolling beneath it. */
-export default function SearchPage({ text, onChangeText, children }) {
+export default function SearchPage({ text, onChangeText, onSubmit, children }) {
   const footRoom = { paddingBottom: useFootRoom() };
   const clearButton = (
     <TextInput.Icon
@@ -37,6 +37,7 @@ export default function SearchPage({ text, onChangeText, children }) {
         style={styles.box}
         outlineStyle={styles.outline}
         onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
       />
       <ScrollView
         keyboardShouldPersistTaps="handled"

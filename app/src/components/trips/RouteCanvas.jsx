@@ -4,10 +4,12 @@ import { durationOf } from '@zoneahead/core/trips/timedRoute';
 import { useDevice } from '../../hooks/useDevice';
 import { usePalette } from '../../hooks/usePalette';
 import { useZoneAreas } from '../../hooks/useZoneAreas';
-import { endMarkers, priceTag } from './routeMarkers';
+import { useZones } from '../../hooks/useZones';
+import { endMarkers, entryMarkers, priceTag } from './routeMarkers';
 
 const FIRST_ZOOM = 11;
-const PADDING = { top: 8, right: 0, bottom: 0, left: 0 };
+// Room for the destination's pin, and for the button in the corner.
+const PADDING = { top: 16, right: 32, bottom: 0, left: 16 };
 
 const usePoints = route => {
   const routePolyline = route?.routePolyline ?? '';
@@ -28,6 +30,7 @@ function hitsWorthDrawing(trip, otherRoute) {
 export default function RouteCanvas({ trip, otherRoute, isStill, style }) {
   const { MapCanvas } = useDevice();
   const palette = usePalette();
+  const { zoneById } = useZones();
   const [zoom, setZoom] = useState(FIRST_ZOOM);
   const points = usePoints(trip);
   const otherPoints = usePoints(otherRoute);
@@ -47,6 +50,12 @@ export default function RouteCanvas({ trip, otherRoute, isStill, style }) {
       fitTo: [...points, ...otherPoints],
       lines: [
         {
+          id: 'other-edge',
+          points: otherPoints,
+          color: palette.page,
+          width: 6,
+        },
+        {
           id: 'other',
           points: otherPoints,
           color: palette.muted,
@@ -62,6 +71,7 @@ export default function RouteCanvas({ trip, otherRoute, isStill, style }) {
   const markers = useMemo(
     () =>
       endMarkers(points).concat(
+        entryMarkers(trip, zoneById),
         otherRoute && !isStill
           ? [
               priceTag(otherRoute, otherPoints, points, false),
@@ -69,7 +79,7 @@ export default function RouteCanvas({ trip, otherRoute, isStill, style }) {
             ]
           : [],
       ),
-    [trip, otherRoute, points, otherPoints, isStill],
+    [trip, otherRoute, points, otherPoints, isStill, zoneById],
   );
 
   return (

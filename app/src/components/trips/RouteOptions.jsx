@@ -1,7 +1,9 @@
 import { formatDuration, formatPence } from '@zoneahead/core/format/amounts';
-import { capitalise, listOf } from '@zoneahead/core/format/words';
+import { capitalise, listOf, unbroken } from '@zoneahead/core/format/words';
 import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
+import { minutesOf } from '@zoneahead/core/trips/timedRoute';
 import { space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
 import Panel from '../common/Panel';
@@ -10,12 +12,7 @@ import Words from '../common/Words';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
-import {
-  describeGain,
-  describeLength,
-  minutesOf,
-  nameFees,
-} from './tripWording';
+import { describeGain, describeLength, nameFees } from './tripWording';
 
 function describeTradeOff(avoiding, direct) {
   const added = minutesOf(avoiding) - minutesOf(direct);
@@ -24,18 +21,19 @@ function describeTradeOff(avoiding, direct) {
       ? ` before ${nameFees(avoiding)}`
       : '';
   const time = added > 0 ? `+${formatDuration(added * 60)}` : 'no slower';
-  return `${capitalise(describeGain(avoiding, direct))}${fees}, ${time}`;
+  return `${capitalise(describeGain(avoiding, direct))}${fees}, ${unbroken(time)}`;
 }
 
 function RouteOption({ title, trip, badge, isChosen, onPress }) {
   const styles = useSheet();
   const palette = usePalette();
+  const flexBasis = useIsCramped() ? '100%' : '40%';
   return (
     <Panel
       role="radio"
       aria-checked={isChosen}
       onPress={onPress}
-      style={[styles.option, isChosen && styles.chosen]}
+      style={[styles.option, { flexBasis }, isChosen && styles.chosen]}
     >
       <Column gap={null} style={styles.facts}>
         <Row spread gap="xs">
@@ -75,7 +73,7 @@ export default function RouteOptions({
 }) {
   const styles = useSheet();
   return (
-    <Row role="radiogroup" aria-label="Route" gap="sm" style={styles.pair}>
+    <Row wrap role="radiogroup" aria-label="Route" gap="sm" style={styles.pair}>
       <RouteOption
         title="Direct"
         trip={direct}
@@ -105,7 +103,7 @@ export default function RouteOptions({
 const useSheet = themedSheet(palette => ({
   pair: { alignItems: 'stretch' },
   option: {
-    flex: 1,
+    flexGrow: 1,
     gap: space.sm,
     padding: space.md,
     borderWidth: 2,

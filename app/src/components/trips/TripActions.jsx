@@ -12,7 +12,7 @@ import Row from '../layout/Row';
 import { describeEffect } from './tripWording';
 
 /**
- * Start drive, with a lesser action `aside` it. It asks first if leaving now
+ * Start drive, with any lesser action `aside` it. It asks first if leaving now
  * is worse than the price on screen.
  */
 export default function TripActions({ trip, aside, beforeDrive, disabled }) {
@@ -35,12 +35,14 @@ export default function TripActions({ trip, aside, beforeDrive, disabled }) {
 
   return (
     <Row wrap gap="sm">
-      <ActionButton
-        look="tonal"
-        disabled={disabled}
-        style={styles.aside}
-        {...aside}
-      />
+      {aside && (
+        <ActionButton
+          look="tonal"
+          disabled={disabled}
+          style={styles.aside}
+          {...aside}
+        />
+      )}
       <ActionButton
         label="Start drive"
         icon="navigation-variant"

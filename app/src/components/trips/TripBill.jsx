@@ -39,7 +39,7 @@ const chargeLines = (hits, vehicle, now) =>
           ? `${hit.zone.shortName}, ${formatDay(terms.day)}`
           : hit.zone.shortName,
       amount: formatPence(terms.pence),
-      detail: `${describePayBy(terms, now)}.`,
+      detail: `Covers all your driving there on ${formatDay(terms.day)}. ${describePayBy(terms, now)}.`,
       url: !terms.isAutoPaid && terms.url,
     })),
   );

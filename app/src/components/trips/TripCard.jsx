@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMiles } from '@zoneahead/core/format/amounts';
+import { isUndriven } from '@zoneahead/core/trips/tripStatus';
 import { useMinute } from '../../hooks/useMinute';
 import { usePalette } from '../../hooks/usePalette';
 import { useQuotedTrip } from '../../hooks/useQuotedTrip';
@@ -18,6 +19,8 @@ export default function TripCard({ trip: saved }) {
   const navigation = useNavigation();
   const palette = usePalette();
   const trip = useQuotedTrip(saved);
+  const now = useMinute();
+  const isMoot = isUndriven(trip, now);
   const { outcome, label } = summariseCost(trip);
   const { tone, icon } = OUTCOME_LOOKS[outcome];
   return (
@@ -28,7 +31,7 @@ export default function TripCard({ trip: saved }) {
         <IconTile icon="map-marker-path" size={48} />
         <Column fill gap={null}>
           <Words kind="label" color={palette.info.ink}>
-            {describeDeparture(trip, useMinute())}
+            {describeDeparture(trip, now)}
           </Words>
           <Words kind="title" numberOfLines={2}>
             {trip.destination.label}
@@ -41,8 +44,8 @@ export default function TripCard({ trip: saved }) {
       </Row>
       <Row wrap gap="sm">
         <Pill
-          solid
-          tone={tone}
+          solid={!isMoot}
+          tone={isMoot ? 'neutral' : tone}
           icon={outcome === 'charge' ? 'cash' : icon}
           label={label}
         />

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { isOpen } from '@zoneahead/core/trips/tripStatus';
+import { isOpen, isUndriven } from '@zoneahead/core/trips/tripStatus';
+import { useMinute } from '../../hooks/useMinute';
+import { useTripParking } from '../../hooks/useTripParking';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useZones } from '../../hooks/useZones';
 import MenuRow from '../common/MenuRow';
@@ -10,7 +11,6 @@ import DepartureAdvice from './DepartureAdvice';
 import TripBill from './TripBill';
 import TripMap from './TripMap';
 import TripOverview from './TripOverview';
-import TripVehicleField from './TripVehicleField';
 import ZoneTimeline from './ZoneTimeline';
 
 /**
@@ -26,7 +26,8 @@ export default function TripDetails({
   routeOptions,
   children,
 }) {
-  const navigation = useNavigation();
+  const now = useMinute();
+  const findParking = useTripParking(trip);
   const vehicle = useVehicle(trip.vehicleId);
   const { zoneById } = useZones();
   // A finished trip can name a zone that has since been withdrawn.
@@ -36,13 +37,17 @@ export default function TripDetails({
   return (
     <>
       <Column>
-        <TripMap trip={trip} otherRoute={otherRoute} />
+        <TripMap
+          trip={trip}
+          otherRoute={otherRoute}
+          routeOptions={routeOptions}
+        />
         {hits
           .filter(hit => hit.outcome === 'ban')
           .map(hit => (
             <BanWarning key={hit.zoneId} hit={hit} vehicle={vehicle} />
           ))}
-        <TripOverview trip={trip} vehicle={vehicle} />
+        <TripOverview {...{ trip, vehicle, isChanging, onChange }} />
         {routeOptions}
         {trip.status === 'planned' && (
           <DepartureAdvice
@@ -55,25 +60,17 @@ export default function TripDetails({
         {children}
       </Column>
       <ZoneTimeline trip={trip} hits={hits} vehicle={vehicle} />
-      {trip.status !== 'cancelled' && (
+      {!isUndriven(trip, now) && (
         <TripBill trip={trip} hits={hits} vehicle={vehicle} />
       )}
       {isOpen(trip) && (
-        <Column>
-          <TripVehicleField
-            vehicle={vehicle}
-            onChange={vehicleId => onChange({ vehicleId })}
+        <RowGroup>
+          <MenuRow
+            icon="parking"
+            title="Parking near the destination"
+            onPress={findParking}
           />
-          <RowGroup>
-            <MenuRow
-              icon="parking"
-              title="Parking near the destination"
-              onPress={() =>
-                navigation.navigate('Parking', { place: trip.destination })
-              }
-            />
-          </RowGroup>
-        </Column>
+        </RowGroup>
       )}
     </>
   );

@@ -49,7 +49,8 @@ function EndField({ label, question, icon, place, error, onPress }) {
   );
 }
 
-export default function TripEndsCard({ form: { values, errors, change } }) {
+export default function TripEndsCard({ form }) {
+  const { values, errors, change } = form;
   const styles = useSheet();
   const [asking, setAsking] = useState(null);
 
@@ -85,6 +86,8 @@ export default function TripEndsCard({ form: { values, errors, change } }) {
       {asking && (
         <PlaceSearch
           title={ENDS[asking].question}
+          vehicle={form.vehicle}
+          time={form.departAt}
           onPick={answer}
           onPickHere={() => answer(HERE)}
           onClose={() => setAsking(null)}

@@ -1,52 +1,28 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { radius, shadow, space } from '../../config/tokens';
-import { themedSheet } from '../../hooks/usePalette';
-import RoundButton from '../common/RoundButton';
-import Cover from '../layout/Cover';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/tokens';
+import { useFootRoom } from '../../hooks/useFootRoom';
+import { useIsCramped } from '../../hooks/useIsCramped';
+import ExpandingMap from '../places/ExpandingMap';
 import RouteCanvas from './RouteCanvas';
 
-const SHARE_OF_SCREEN = 0.32;
-
-/** A still picture of the route, which opens into a map that can be moved. */
-export default function TripMap(routes) {
-  const styles = useSheet();
-  const [isOpen, setIsOpen] = useState(false);
-  const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
+export default function TripMap({ routeOptions, ...routes }) {
+  const paddingBottom = useFootRoom();
+  const isCramped = useIsCramped();
   return (
-    <View style={[styles.frame, { height }]}>
-      <RouteCanvas isStill style={StyleSheet.absoluteFill} {...routes} />
-      <RoundButton
-        icon="arrow-expand"
-        label="Open the route map"
-        style={styles.expand}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Portal>
-          <Cover title="Route" onBack={() => setIsOpen(false)}>
-            <RouteCanvas style={styles.whole} {...routes} />
-          </Cover>
-        </Portal>
-      )}
-    </View>
+    <ExpandingMap
+      title="Route"
+      openLabel="Open the route map"
+      drawMap={canvas => <RouteCanvas {...routes} {...canvas} />}
+      footer={
+        routeOptions &&
+        !isCramped && (
+          <View style={[styles.footer, { paddingBottom }]}>{routeOptions}</View>
+        )
+      }
+    />
   );
 }
 
-const useSheet = themedSheet(palette => ({
-  frame: {
-    minHeight: 180,
-    overflow: 'hidden',
-    borderRadius: radius.xl,
-    backgroundColor: palette.card,
-  },
-  expand: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    backgroundColor: palette.page,
-    ...shadow.raised,
-  },
-  whole: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  footer: { padding: space.lg, paddingTop: space.md },
+});

@@ -1,18 +1,25 @@
 import { formatPence } from '@zoneahead/core/format/amounts';
 import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
+import { isOpen } from '@zoneahead/core/trips/tripStatus';
 import { radius, space } from '../../config/tokens';
-import { useMinute } from '../../hooks/useMinute';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
-import NumberPlate from '../common/NumberPlate';
-import Pill from '../common/Pill';
 import Words from '../common/Words';
 import Column from '../layout/Column';
 import NavyHero from '../layout/NavyHero';
 import Row from '../layout/Row';
-import { describeDeparture, describeLength, nameFees } from './tripWording';
+import DepartureSwitch from './DepartureSwitch';
+import { describeLength, nameFees } from './tripWording';
+import VehicleSwitch from './VehicleSwitch';
+
+function nameFigure(trip, isChanging) {
+  if (isChanging) return 'Updating…';
+  return trip.prohibited.length
+    ? 'Estimate, before any penalty'
+    : 'Zone charge estimate';
+}
 
 /** The answer at a glance: where, when, how far and how much. */
-export default function TripOverview({ trip, vehicle }) {
+export default function TripOverview({ trip, vehicle, isChanging, onChange }) {
   const styles = useSheet();
   const { onHero, onHeroMuted } = usePalette();
   return (
@@ -21,13 +28,24 @@ export default function TripOverview({ trip, vehicle }) {
         <Words kind="largeTitle" role="heading" aria-level={2} color={onHero}>
           {trip.origin.label} to {trip.destination.label}
         </Words>
-        <Words color={onHeroMuted}>
-          {describeDeparture(trip, useMinute())} · {describeLength(trip)}
-        </Words>
+        <Row wrap spread gap={null} style={styles.facts}>
+          <DepartureSwitch
+            trip={trip}
+            color={onHero}
+            onChange={
+              trip.status === 'planned' && (departAt => onChange({ departAt }))
+            }
+          />
+          <Words color={onHeroMuted}>{describeLength(trip)}</Words>
+        </Row>
       </Column>
-      <Row wrap spread style={styles.price}>
+      <Row wrap spread gap="xs" style={styles.price}>
         <Column accessible gap={null} style={styles.figure}>
-          <Words kind="figure" color={onHero}>
+          <Words
+            kind="figure"
+            color={onHero}
+            style={isChanging && styles.stale}
+          >
             {formatPence(trip.totalPence)}
             {hasUnpricedFees(trip) && (
               <Words
@@ -37,25 +55,15 @@ export default function TripOverview({ trip, vehicle }) {
             )}
           </Words>
           <Words kind="detail" color={onHeroMuted}>
-            {trip.prohibited.length
-              ? 'Estimate, before any penalty'
-              : 'Zone charge estimate'}
+            {nameFigure(trip, isChanging)}
           </Words>
         </Column>
-        {vehicle ? (
-          <NumberPlate
-            registration={vehicle.registration}
-            style={styles.vehicle}
-          />
-        ) : (
-          <Pill
-            solid
-            tone="caution"
-            icon="car"
-            label="No vehicle chosen"
-            style={styles.vehicle}
-          />
-        )}
+        <VehicleSwitch
+          vehicle={vehicle}
+          plateSize={13}
+          color={onHero}
+          onChange={isOpen(trip) && (vehicleId => onChange({ vehicleId }))}
+        />
       </Row>
     </NavyHero>
   );
@@ -76,5 +84,6 @@ const useSheet = themedSheet(palette => ({
     borderTopColor: palette.heroLine,
   },
   figure: { flexShrink: 1 },
-  vehicle: { alignSelf: 'center' },
+  facts: { columnGap: space.sm },
+  stale: { opacity: 0.5 },
 }));

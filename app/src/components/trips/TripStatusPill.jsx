@@ -1,4 +1,4 @@
-import { isOpen, isUpcoming } from '@zoneahead/core/trips/tripStatus';
+import { isMissed } from '@zoneahead/core/trips/tripStatus';
 import { useMinute } from '../../hooks/useMinute';
 import Pill from '../common/Pill';
 
@@ -16,6 +16,6 @@ const LOOKS = {
 const MISSED = { label: 'Not started', icon: 'clock-outline', tone: 'neutral' };
 
 export default function TripStatusPill({ trip, style }) {
-  const isMissed = !isUpcoming(trip, useMinute()) && isOpen(trip);
-  return <Pill style={style} {...(isMissed ? MISSED : LOOKS[trip.status])} />;
+  const look = isMissed(trip, useMinute()) ? MISSED : LOOKS[trip.status];
+  return <Pill style={style} {...look} />;
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { listOf } from '@zoneahead/core/format/words';
 import { unavoidedZones } from '@zoneahead/core/trips/ranking';
+import { useTripParking } from '../../hooks/useTripParking';
 import { useZones } from '../../hooks/useZones';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
@@ -25,7 +25,7 @@ function explain({ atStart, atEnd, between }, isChecked, zoneById) {
 
 /** Says why the best route found still meets a ban or a charge. */
 export default function UnavoidedZones({ trip, isChecked, isBusy, onRetry }) {
-  const navigation = useNavigation();
+  const findParking = useTripParking(trip);
   const unavoided = unavoidedZones(trip);
   const message = explain(unavoided, isChecked, useZones().zoneById);
   const actions = [
@@ -37,8 +37,7 @@ export default function UnavoidedZones({ trip, isChecked, isBusy, onRetry }) {
     unavoided.atEnd.some(id => trip.prohibited.includes(id)) && {
       label: 'Find parking outside',
       icon: 'parking',
-      onPress: () =>
-        navigation.navigate('Parking', { place: trip.destination }),
+      onPress: findParking,
     },
   ].filter(Boolean);
 

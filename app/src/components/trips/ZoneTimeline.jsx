@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { MINUTE_MS } from '@zoneahead/core/time/units';
+import { arrivalOf } from '@zoneahead/core/trips/timedRoute';
 import { isOpen } from '@zoneahead/core/trips/tripStatus';
 import IconTile from '../common/IconTile';
 import Panel from '../common/Panel';
@@ -8,8 +8,8 @@ import TimelineStep from '../common/TimelineStep';
 import Words from '../common/Words';
 import Column from '../layout/Column';
 import Section from '../layout/Section';
-import ZoneSheet from '../zones/ZoneSheet';
-import { clockOnTrip, minutesOf } from './tripWording';
+import { clockOnTrip } from './tripWording';
+import TripZoneSheet from './TripZoneSheet';
 import ZoneStep from './ZoneStep';
 
 function PlainStep({ icon, tone, title, detail, isLast }) {
@@ -31,8 +31,7 @@ function PlainStep({ icon, tone, title, detail, isLast }) {
 
 export default function ZoneTimeline({ trip, hits, vehicle }) {
   const navigation = useNavigation();
-  const [openZone, setOpenZone] = useState(null);
-  const arriveAt = trip.departAt + minutesOf(trip) * MINUTE_MS;
+  const [openHit, setOpenHit] = useState(null);
   const checkVehicle = () =>
     navigation.navigate('VehicleEditor', { vehicleId: vehicle.id });
   return (
@@ -49,7 +48,7 @@ export default function ZoneTimeline({ trip, hits, vehicle }) {
               key={hit.zoneId}
               hit={hit}
               trip={trip}
-              onOpen={() => setOpenZone(hit.zone)}
+              onOpen={() => setOpenHit(hit)}
               onCheckVehicle={vehicle && isOpen(trip) && checkVehicle}
             />
           ))}
@@ -65,15 +64,15 @@ export default function ZoneTimeline({ trip, hits, vehicle }) {
             isLast
             icon="map-marker"
             title={trip.destination.label}
-            detail={`Arrive about ${clockOnTrip(arriveAt, trip)}, without traffic`}
+            detail={`Arrive about ${clockOnTrip(arrivalOf(trip), trip)}, without traffic`}
           />
         </Column>
       </Panel>
-      {openZone && (
-        <ZoneSheet
-          zone={openZone}
+      {openHit && (
+        <TripZoneSheet
+          hit={openHit}
           vehicle={vehicle}
-          onClose={() => setOpenZone(null)}
+          onClose={() => setOpenHit(null)}
         />
       )}
     </Section>

@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { formatPence } from '@zoneahead/core/format/amounts';
 import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
+import { costlyHits } from '@zoneahead/core/trips/ranking';
+import { timedRoute } from '@zoneahead/core/trips/timedRoute';
 import { brand } from '../../config/palettes';
 import { radius } from '../../config/tokens';
+import ZoneRoundel from '../common/ZoneRoundel';
 import MapTag from '../nearby/MapTag';
 import PlacePin from '../places/PlacePin';
 
@@ -11,6 +14,7 @@ export const endMarkers = points => [
     ...points[0],
     id: 'start',
     label: 'Start',
+    zIndex: 2,
     view: <View style={styles.start} />,
   },
   {
@@ -18,9 +22,29 @@ export const endMarkers = points => [
     id: 'end',
     label: 'Destination',
     anchor: 'bottom',
+    zIndex: 2,
     view: <PlacePin />,
   },
 ];
+
+/** A roundel where the route enters each zone that bans or charges. */
+export function entryMarkers(trip, zoneById) {
+  const route = timedRoute(trip);
+  return costlyHits(trip).flatMap(({ zoneId }) => {
+    const zone = zoneById(zoneId);
+    const { enterS } = trip.visits.find(visit => visit.zoneId === zoneId);
+    if (!zone || enterS === 0) return [];
+    const { lat, lng } = route.find(({ atS }) => atS >= enterS) ?? route.at(-1);
+    return {
+      id: zoneId,
+      lat,
+      lng,
+      label: `Enters ${zone.name}`,
+      zIndex: 1,
+      view: <ZoneRoundel type={zone.type} size={30} />,
+    };
+  });
+}
 
 /** A route's price, pinned midway along the part that its rival does not share. */
 export function priceTag(route, points, rivalPoints, isChosen) {
@@ -35,7 +59,7 @@ export function priceTag(route, points, rivalPoints, isChosen) {
     id: `${isChosen ? 'chosen' : 'other'}/${text}`,
     label: `${isChosen ? 'This' : 'Other'} route: ${text}`,
     anchor: 'bottom',
-    zIndex: isChosen ? 2 : 1,
+    zIndex: isChosen ? 4 : 3,
     view: <MapTag text={text} isChosen={isChosen} />,
   };
 }

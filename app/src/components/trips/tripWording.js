@@ -5,7 +5,7 @@ import {
   formatPence,
 } from '@zoneahead/core/format/amounts';
 import { formatMoment } from '@zoneahead/core/format/dates';
-import { capitalise, listOf } from '@zoneahead/core/format/words';
+import { capitalise, listOf, unbroken } from '@zoneahead/core/format/words';
 import {
   formatLondon,
   londonClock,
@@ -15,14 +15,10 @@ import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
 import { durationOf } from '@zoneahead/core/trips/timedRoute';
 
 /** Facts on one line, which wraps only between them. */
-export const dotted = (...facts) =>
-  facts.map(fact => fact.replaceAll(' ', '\u00a0')).join('\u00a0· ');
+export const dotted = (...facts) => facts.map(unbroken).join('\u00a0· ');
 
 export const describeDeparture = (trip, now) =>
   capitalise(formatMoment(trip.departAt, now));
-
-/** Rounded once, so that arrivals and differences agree with the times shown. */
-export const minutesOf = trip => Math.round(durationOf(trip) / 60);
 
 export const describeLength = trip =>
   dotted(formatDuration(durationOf(trip)), formatMiles(trip.distanceM));

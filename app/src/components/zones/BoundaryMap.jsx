@@ -1,42 +1,36 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius } from '../../config/tokens';
 import { useDevice } from '../../hooks/useDevice';
-import { themedSheet } from '../../hooks/usePalette';
 import { useZoneAreas } from '../../hooks/useZoneAreas';
+import ExpandingMap from '../places/ExpandingMap';
 
 const FIRST_ZOOM = 12;
 
 const cornersOf = ({ coordinates }) =>
   coordinates.flatMap(([outer]) => outer.map(([lng, lat]) => ({ lat, lng })));
 
-/** A still map of one whole zone. */
-export default function BoundaryMap({ zone, vehicle, now }) {
+function BoundaryCanvas({ zone, vehicle, now, ...canvas }) {
   const { MapCanvas } = useDevice();
-  const styles = useSheet();
   const [zoom, setZoom] = useState(FIRST_ZOOM);
   const areas = useZoneAreas({ vehicle, time: now, zoom, zoneIds: [zone.id] });
   const corners = useMemo(() => cornersOf(zone.polygon), [zone.polygon]);
   return (
-    <View style={styles.frame}>
-      <MapCanvas
-        isStill
-        label={`Boundary of ${zone.name}`}
-        style={StyleSheet.absoluteFill}
-        initialCamera={{ ...zone.centre, zoom: FIRST_ZOOM }}
-        fitTo={corners}
-        areas={areas}
-        onCameraChange={camera => setZoom(camera.zoom)}
-      />
-    </View>
+    <MapCanvas
+      label={`Boundary of ${zone.name}`}
+      initialCamera={{ ...zone.centre, zoom: FIRST_ZOOM }}
+      fitTo={corners}
+      areas={areas}
+      onCameraChange={camera => setZoom(camera.zoom)}
+      {...canvas}
+    />
   );
 }
 
-const useSheet = themedSheet(palette => ({
-  frame: {
-    height: 220,
-    overflow: 'hidden',
-    borderRadius: radius.lg,
-    backgroundColor: palette.card,
-  },
-}));
+export default function BoundaryMap(shown) {
+  return (
+    <ExpandingMap
+      title={shown.zone.shortName}
+      openLabel="Open the zone's map"
+      drawMap={canvas => <BoundaryCanvas {...shown} {...canvas} />}
+    />
+  );
+}

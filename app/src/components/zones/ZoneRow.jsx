@@ -9,10 +9,7 @@ import ZoneRoundel from '../common/ZoneRoundel';
 import Column from '../layout/Column';
 import { zoneVerdict } from './zoneVerdict';
 
-const describeDistance = metres =>
-  metres === 0
-    ? 'You are inside'
-    : `${formatMetres(Math.max(metres, 10))} away`;
+const describeDistance = metres => `${formatMetres(Math.max(metres, 10))} away`;
 
 function footnoteFor(zone, { outcome, applies, dailyPence, isUnconfirmed }) {
   if (!zone.polygon || !applies) return null;
@@ -23,7 +20,7 @@ function footnoteFor(zone, { outcome, applies, dailyPence, isUnconfirmed }) {
   return outcome === 'charge' ? 'estimate' : null;
 }
 
-/** A row of a RowGroup. A `distanceM` of 0 means that the driver is inside. */
+/** A row of a RowGroup. */
 export default function ZoneRow({ zone, vehicle, distanceM, onPress }) {
   const now = useMinute();
   const verdict = zoneVerdict(zone, vehicle, now);

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import {
+  averagePrice,
   formatPumpPrice,
   FUEL_RADIUS_M,
   rankStations,
@@ -9,7 +10,6 @@ import Choices from '../../components/common/Choices';
 import Finder from '../../components/nearby/Finder';
 import ForecourtCard from '../../components/nearby/ForecourtCard';
 import MapTag from '../../components/nearby/MapTag';
-import PriceSpread from '../../components/nearby/PriceSpread';
 import SourceCredit from '../../components/nearby/SourceCredit';
 import { useDirections } from '../../hooks/useDirections';
 import { useGarage } from '../../hooks/useGarage';
@@ -22,7 +22,6 @@ const STATIONS = {
   idOf: station => station.siteId,
   nameOf: station => `${station.brand}, ${formatPumpPrice(station.price)}`,
   Card: ForecourtCard,
-  Overview: PriceSpread,
   Pin: ({ place, isChosen }) => (
     <MapTag
       text={formatPumpPrice(place.price)}
@@ -82,6 +81,10 @@ export default function FuelPrices({ route }) {
           value={grade}
           onChange={setPickedGrade}
         />
+      }
+      headline={
+        stations.length > 1 &&
+        `Average ${formatPumpPrice(averagePrice(stations))}`
       }
       sorting={
         <Choices

@@ -1,14 +1,21 @@
+import { useState } from 'react';
 import { formatMetres } from '@zoneahead/core/format/amounts';
+import { formatMoment } from '@zoneahead/core/format/dates';
+import { listOf } from '@zoneahead/core/format/words';
 import { PARKING_RADII_M } from '@zoneahead/core/parking/carParks';
 import Choices from '../../components/common/Choices';
+import SwitchRow from '../../components/common/SwitchRow';
 import CarParkCard from '../../components/nearby/CarParkCard';
 import Finder from '../../components/nearby/Finder';
 import MapTag from '../../components/nearby/MapTag';
 import SourceCredit from '../../components/nearby/SourceCredit';
 import { useDirections } from '../../hooks/useDirections';
 import { useGarage } from '../../hooks/useGarage';
+import { useMinute } from '../../hooks/useMinute';
 import { useNearbySearch } from '../../hooks/useNearbySearch';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useVehicle } from '../../hooks/useVehicle';
+import { useAvoidableZones } from '../../hooks/useZoneCost';
 
 const CAR_PARKS = {
   title: 'Parking',
@@ -33,32 +40,54 @@ const CREDIT = {
   },
 };
 
+/** From a trip, `arrival` gives the vehicle and the time to answer for. */
 export default function ParkingFinder({ route }) {
+  const { place, arrival } = route.params ?? {};
   const [{ parkingRadiusM }, changePreferences] = usePreferences();
   const { chosen, choose } = useGarage();
-  const search = useNearbySearch(
-    'parking',
-    parkingRadiusM,
-    route.params?.place,
-  );
+  const [tripVehicleId, setTripVehicleId] = useState(arrival?.vehicleId);
+  const vehicle = useVehicle(tripVehicleId) ?? chosen;
+  const now = useMinute();
+  const arriveAt = arrival?.at > now ? arrival.at : undefined;
+  const search = useNearbySearch('parking', parkingRadiusM, place, arriveAt);
+  const found = search.result?.places;
+  const { zones, outside } = useAvoidableZones(found, vehicle, arriveAt ?? now);
+  const [isAvoiding, setIsAvoiding] = useState(Boolean(arrival?.isBanned));
   const handOff = useDirections();
+
+  function changeRadius(radiusM) {
+    search.narrow();
+    changePreferences({ parkingRadiusM: radiusM });
+  }
+
   return (
     <Finder
       subject={CAR_PARKS}
       search={search}
-      places={search.result?.places}
-      vehicle={chosen}
-      onChangeVehicle={choose}
+      places={isAvoiding ? outside : found}
+      vehicle={vehicle}
+      arriveAt={arriveAt}
+      onChangeVehicle={arrival ? setTripVehicleId : choose}
       onChoose={carPark => handOff(carPark, carPark.name)}
-      controls={
-        <Choices
-          joined
-          label="Search radius"
-          options={RADII}
-          value={parkingRadiusM}
-          onChange={radius => changePreferences({ parkingRadiusM: radius })}
-        />
+      listControls={
+        <>
+          <Choices
+            joined
+            label="Search radius"
+            options={RADII}
+            value={search.radiusM}
+            onChange={changeRadius}
+          />
+          {zones.length > 0 && (
+            <SwitchRow
+              title={`Avoid the ${listOf(zones.map(zone => zone.shortName))}`}
+              value={isAvoiding}
+              onChange={setIsAvoiding}
+            />
+          )}
+        </>
       }
+      headline={arriveAt && `Arriving ${formatMoment(arriveAt, now)}`}
       credit={<SourceCredit {...CREDIT} />}
     />
   );

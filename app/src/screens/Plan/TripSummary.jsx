@@ -1,7 +1,8 @@
 import FaultState from '../../components/common/FaultState';
 import GhostCards from '../../components/common/GhostCards';
 import Page from '../../components/layout/Page';
-import { useSavedTrip, useZonesForTrip } from '../../hooks/useSavedTrips';
+import { useSavedTrip } from '../../hooks/useSavedTrips';
+import { useAwaitedZones } from '../../hooks/useZones';
 import FreshPlan from './FreshPlan';
 import SavedTrip from './SavedTrip';
 
@@ -9,8 +10,10 @@ import SavedTrip from './SavedTrip';
 export default function TripSummary({ route }) {
   const { plan, tripId = plan.id } = route.params;
   const saved = useSavedTrip(tripId, !plan);
-  const zones = useZonesForTrip();
-  if (zones.isLoaded && saved.trip) return <SavedTrip saved={saved.trip} />;
+  const zones = useAwaitedZones();
+  if (zones.isLoaded && saved.trip) {
+    return <SavedTrip saved={saved.trip} isJustSaved={Boolean(plan)} />;
+  }
   if (zones.isLoaded && plan) return <FreshPlan plan={plan} />;
 
   const { fault, retry } = zones.isLoaded ? saved : zones;

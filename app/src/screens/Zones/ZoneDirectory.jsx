@@ -15,12 +15,12 @@ import { useFootRoom } from '../../hooks/useFootRoom';
 import { useGarage } from '../../hooks/useGarage';
 import { useMinute } from '../../hooks/useMinute';
 import { themedSheet } from '../../hooks/usePalette';
-import { useZoneDownload, useZones } from '../../hooks/useZones';
+import { useAwaitedZones, useZones } from '../../hooks/useZones';
 import { directoryItems } from './directoryItems';
 import PricedVehicle from './PricedVehicle';
 
 function AwaitingZones() {
-  const { isLoading, fault, retry } = useZoneDownload();
+  const { isLoading, fault, retry } = useAwaitedZones();
   if (isLoading) return <GhostCards label="Loading zones" />;
   return fault ? (
     <FaultState

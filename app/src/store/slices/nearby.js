@@ -7,10 +7,15 @@ import { submitWrite } from './outbox';
 
 /** `subject` is parking, fuel or partners. Gives `{ centre, places, hasMore }`. */
 export const searchAround =
-  ({ subject, lat, lng, radiusM }) =>
+  ({ subject, lat, lng, radiusM, at }) =>
   async (dispatch, getState, { http }) => ({
     centre: { lat, lng },
-    ...(await nearbyRequests[subject](http, { lat, lng, radiusM })),
+    ...(await nearbyRequests[subject](http, {
+      lat,
+      lng,
+      radiusM,
+      at: at && new Date(at).toISOString(),
+    })),
   });
 
 export const recordBookingReferral = (vehicleId, partner) =>

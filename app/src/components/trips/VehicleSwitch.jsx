@@ -4,29 +4,39 @@ import { formatRegistration } from '@zoneahead/core/format/registration';
 import { size } from '../../config/tokens';
 import Glyph from '../common/Glyph';
 import NumberPlate from '../common/NumberPlate';
+import Pill from '../common/Pill';
 import Tappable from '../common/Tappable';
 import VehiclePicker from '../garage/VehiclePicker';
 
-/** The vehicle whose zone charges are shown. A tap chooses another. */
-export default function PricedVehicle({ vehicle, onChange }) {
+const NONE = 'No vehicle';
+
+/** The vehicle whose charges are shown. Given `onChange`, a tap picks another. */
+export default function VehicleSwitch({ vehicle, plateSize, color, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
+  const name = vehicle ? formatRegistration(vehicle.registration) : NONE;
+  const plate = vehicle ? (
+    <NumberPlate
+      registration={vehicle.registration}
+      size={plateSize}
+      style={styles.plate}
+    />
+  ) : (
+    <Pill solid tone="caution" label={NONE} style={styles.plate} />
+  );
+  if (!onChange) return plate;
   return (
     <>
       <Tappable
-        aria-label={`Zone charges for ${formatRegistration(vehicle.registration)}. Change vehicle`}
+        aria-label={`Zone charges for ${name}. Change vehicle`}
         style={styles.opener}
         onPress={() => setIsOpen(true)}
       >
-        <NumberPlate
-          registration={vehicle.registration}
-          size={12}
-          style={styles.plate}
-        />
-        <Glyph name="chevron-down" />
+        {plate}
+        <Glyph name="chevron-down" color={color} />
       </Tappable>
       {isOpen && (
         <VehiclePicker
-          value={vehicle.id}
+          value={vehicle?.id}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
