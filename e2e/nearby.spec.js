@@ -96,7 +96,7 @@ test('parking is nearest first, keeps its radius and hands off to maps', async (
   driver,
 }) => {
   await open(page, driver, 'Parking');
-  await expect(page.getByText(/car parks within 2 km/)).toBeVisible();
+  await expect(page.getByText(/car parks within 2\skm/)).toBeVisible();
   await expect(cards(page).nth(2)).toBeVisible();
   const distances = (await cardTexts(page)).map(metresIn);
   expect(distances).toEqual(ascending(distances));
@@ -116,7 +116,7 @@ test('parking is nearest first, keeps its radius and hands off to maps', async (
   ]);
 
   await choice(page, '5 km').click();
-  await expect(page.getByText(/car parks within 5 km/)).toBeVisible();
+  await expect(page.getByText(/car parks within 5\skm/)).toBeVisible();
   await button(page, 'Back').click();
   await phone.openLink('zoneahead://parking');
   await expect(choice(page, '5 km')).toBeChecked();
@@ -177,7 +177,7 @@ test.describe('far from any town', () => {
       if (radius === '2 km') await inspectScreen(page, 'parking-empty');
       await button(page, 'Widen search').click();
     }
-    await expect(page.getByText(/within 25 km/)).toBeVisible();
+    await expect(page.getByText(/within 25\skm/)).toBeVisible();
     await choice(page, '2 km').click();
     await expect(page.getByText('No car parks within 2 km')).toBeVisible();
   });
@@ -218,7 +218,7 @@ test.describe('in the Congestion Charge zone', () => {
       .getByRole('region', { name: 'Map of car parks' })
       .hover({ position: { x: 380, y: 10 } });
     await page.mouse.down();
-    await page.mouse.move(20, 640, { steps: 4 });
+    await page.mouse.move(20, 560, { steps: 4 });
     await page.mouse.up();
     await button(page, 'Search this area').click();
     await expect(

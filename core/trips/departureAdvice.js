@@ -9,44 +9,47 @@ const MARGIN_MS = MARGIN_MINUTES * MINUTE_MS;
 const REACH_MS = 180 * MINUTE_MS;
 const STEP_MS = 5 * MINUTE_MS;
 
-function stepsWithin(first, last) {
-  const count = Math.floor((last - first) / STEP_MS) + 1;
-  return Array.from({ length: count }, (_, step) => first + step * STEP_MS);
+function stepsWithin(first, last, stepMs) {
+  const count = Math.floor((last - first) / stepMs) + 1;
+  return Array.from({ length: count }, (_, step) => first + step * stepMs);
 }
 
-/** Gives the prices within the margin of a departure, best first. */
-function priceSpread({ visits }, zones, vehicle) {
+// Minute by minute, since a short stay spans midnight only for as long as it lasts.
+const marginAround = time =>
+  stepsWithin(time - MARGIN_MS, time + MARGIN_MS, MINUTE_MS);
+
+function pricerFor({ visits }, zones, vehicle) {
   const prices = new Map();
-  function priceAt(departAt) {
+  return departAt => {
     if (!prices.has(departAt)) {
       const price = priceTrip({ zones, visits, vehicle, departAt });
       prices.set(departAt, { ...price, departAt });
     }
     return prices.get(departAt);
-  }
-  return time =>
-    stepsWithin(time - MARGIN_MS, time + MARGIN_MS)
-      .map(priceAt)
-      .sort(comparePrices);
+  };
 }
 
-function findCloseCall(trip, spread, now) {
+function findCloseCall(trip, priceAt, now) {
+  const spread = marginAround(trip.departAt).map(priceAt).sort(comparePrices);
   const worst = spread[spread.length - 1];
   if (comparePrices(worst, trip) > 0) return worst;
   const isBetter = price => comparePrices(price, trip) < 0;
   return spread.find(price => isBetter(price) && price.departAt >= now) ?? null;
 }
 
-function findCheaper(trip, spreadAround, now) {
+function findCheaper(trip, priceAt, now) {
   const earliest = Math.max(now, trip.departAt - REACH_MS);
   const firstStep = Math.ceil(earliest / STEP_MS) * STEP_MS;
   const gap = ({ departAt }) => Math.abs(departAt - trip.departAt);
-  const [cheapest] = stepsWithin(firstStep, trip.departAt + REACH_MS)
-    .map(departAt => ({ departAt, spread: spreadAround(departAt) }))
-    .filter(({ spread }) => spread.every(p => !comparePrices(p, spread[0])))
-    .map(({ departAt, spread }) => ({ ...spread[0], departAt }))
+  const isSteady = price =>
+    marginAround(price.departAt).every(
+      time => !comparePrices(priceAt(time), price),
+    );
+  const cheapest = stepsWithin(firstStep, trip.departAt + REACH_MS, STEP_MS)
+    .map(priceAt)
     .filter(price => comparePrices(price, trip) < 0)
-    .sort((a, b) => comparePrices(a, b) || gap(a) - gap(b));
+    .sort((a, b) => comparePrices(a, b) || gap(a) - gap(b))
+    .find(isSteady);
   return cheapest ?? null;
 }
 
@@ -56,9 +59,9 @@ function findCheaper(trip, spreadAround, now) {
  * hours. Each is `{ departAt, totalPence, prohibited }` or null.
  */
 export function adviseOnDeparture(trip, { zones, vehicle, now }) {
-  const spreadAround = priceSpread(trip, zones, vehicle);
+  const priceAt = pricerFor(trip, zones, vehicle);
   return {
-    closeCall: findCloseCall(trip, spreadAround(trip.departAt), now),
-    cheaper: findCheaper(trip, spreadAround, now),
+    closeCall: findCloseCall(trip, priceAt, now),
+    cheaper: findCheaper(trip, priceAt, now),
   };
 }

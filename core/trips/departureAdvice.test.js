@@ -49,6 +49,11 @@ test('running late towards midnight risks a second day', () => {
   expect(advise(trip).closeCall.totalPence).toBe(2500);
 });
 
+test('so does a stay of a few minutes', () => {
+  const trip = priced([stay('london-ulez', 0, 3)], tuesday('23:45'));
+  expect(advise(trip).closeCall.totalPence).toBe(2500);
+});
+
 test('an offered price holds for every minute of the margin', () => {
   const minutes = max => fc.integer({ min: 1, max });
   fc.assert(

@@ -44,9 +44,9 @@ export default function BookingIntro({
   const today = londonDate(useMinute());
   return (
     <Column style={styles.intro}>
-      <Row>
+      <Row wrap>
         <NumberPlate registration={vehicle.registration} size={16} />
-        <Words kind="title" numberOfLines={1} style={styles.name}>
+        <Words kind="title" numberOfLines={2} style={styles.name}>
           {vehicleName(vehicle)}
         </Words>
       </Row>
@@ -59,5 +59,5 @@ export default function BookingIntro({
 
 const styles = StyleSheet.create({
   intro: { paddingBottom: space.xs },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { whereabouts } from '@zoneahead/core/parking/whereabouts';
 import { space } from '../../config/tokens';
 import { useFootRoom } from '../../hooks/useFootRoom';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useMinute } from '../../hooks/useMinute';
 import { useZoneCost } from '../../hooks/useZoneCost';
 import ActionButton from '../common/ActionButton';
@@ -42,6 +43,7 @@ export default function Finder({
   const [wantsMap, setWantsMap] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
   const footRoom = useFootRoom();
+  const isCramped = useIsCramped();
   const now = useMinute();
   const time = arriveAt ?? now;
   const zoneCostAt = useZoneCost(vehicle, time);
@@ -102,9 +104,11 @@ export default function Finder({
     <Page fixed title={subject.title} trailing={viewSwitch}>
       {wantsMap && hasEntries ? (
         <>
-          <Column gap="sm" style={styles.aboveMap}>
-            {searchFields}
-          </Column>
+          {!isCramped && (
+            <Column gap="sm" style={styles.aboveMap}>
+              {searchFields}
+            </Column>
+          )}
           <FinderMap
             {...{ subject, search, entries, vehicle, time, renderCard }}
           />

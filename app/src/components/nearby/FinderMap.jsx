@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { metresBetween } from '@zoneahead/core/geometry/distance';
 import { spacedOut } from '@zoneahead/core/parking/pinSpacing';
 import { shadow, space } from '../../config/tokens';
@@ -92,9 +92,12 @@ export default function FinderMap({
           />
         )}
       </View>
-      <View style={[styles.dock, { paddingBottom: useFootRoom() }]}>
+      <ScrollView
+        style={styles.dock}
+        contentContainerStyle={[styles.card, { paddingBottom: useFootRoom() }]}
+      >
         {renderCard(chosen)}
-      </View>
+      </ScrollView>
     </>
   );
 }
@@ -107,5 +110,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     ...shadow.raised,
   },
-  dock: { padding: space.lg, paddingTop: space.md },
+  dock: { flexGrow: 0, maxHeight: '50%' },
+  card: { padding: space.lg, paddingTop: space.md },
 });

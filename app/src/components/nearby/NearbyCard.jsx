@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { describeOpening } from '@zoneahead/core/parking/opening';
 import { radius, space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
 import IconTile from '../common/IconTile';
@@ -26,13 +27,18 @@ function Detail({ icon, text, tone }) {
 function ZoneStrip({ outcome, zoneNames, verdict }) {
   const { tone, icon } = OUTCOME_LOOKS[outcome];
   const { soft, onSoft, ink } = usePalette()[tone];
+  const isCramped = useIsCramped();
   return (
-    <Row gap="sm" style={[styles.strip, { backgroundColor: soft }]}>
+    <Row wrap gap="sm" style={[styles.strip, { backgroundColor: soft }]}>
       <Glyph name={icon} size={16} color={ink} />
       <Words kind="detail" color={onSoft} style={styles.zoneNames}>
         {zoneNames}
       </Words>
-      <Words kind="detail" color={onSoft} style={styles.verdict}>
+      <Words
+        kind="detail"
+        color={onSoft}
+        style={[styles.verdict, isCramped ? styles.beneath : styles.beside]}
+      >
         {verdict}
       </Words>
     </Row>
@@ -65,11 +71,12 @@ export default function NearbyCard({
   onPress,
   children,
 }) {
+  const isCramped = useIsCramped();
   const shown = [openingDetail(place, now, time), ...details].filter(Boolean);
   return (
     <Panel testID="nearby-place" accessibilityHint={hint} onPress={onPress}>
       <Row>
-        {icon && <IconTile icon={icon} />}
+        {icon && !isCramped && <IconTile icon={icon} />}
         <Column fill gap={null}>
           <Words kind="title" numberOfLines={3}>
             {title}
@@ -100,7 +107,9 @@ const styles = StyleSheet.create({
   detail: { maxWidth: '100%' },
   shrinking: { flexShrink: 1 },
   zoneNames: { flex: 1 },
-  verdict: { maxWidth: '60%', fontWeight: '700', textAlign: 'right' },
+  verdict: { fontWeight: '700' },
+  beside: { maxWidth: '60%', textAlign: 'right' },
+  beneath: { width: '100%' },
   strip: {
     margin: -space.lg,
     marginTop: 0,

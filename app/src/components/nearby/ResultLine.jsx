@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatMetres } from '@zoneahead/core/format/amounts';
+import { unbroken } from '@zoneahead/core/format/words';
 import { space } from '../../config/tokens';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import Words from '../common/Words';
@@ -16,7 +17,7 @@ export default function ResultLine({ count, noun, search, headline, sorting }) {
         <Words muted kind={headline ? 'detail' : 'strong'}>
           {search.result.hasMore && 'Nearest '}
           {sorting ? count : countOf(count, noun)} within{' '}
-          {formatMetres(search.radiusM)}
+          {unbroken(formatMetres(search.radiusM))}
         </Words>
       </Column>
       {sorting && (

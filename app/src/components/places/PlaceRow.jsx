@@ -1,5 +1,6 @@
 import { formatMiles } from '@zoneahead/core/format/amounts';
 import { metresBetween } from '@zoneahead/core/geometry/distance';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import MenuRow from '../common/MenuRow';
 import Words from '../common/Words';
 
@@ -22,17 +23,19 @@ function describeDistance(near, place) {
 }
 
 export default function PlaceRow({ place, near, icon, onPick }) {
+  const isCramped = useIsCramped();
+  const distance = near && describeDistance(near, place);
   return (
     <MenuRow
       icon={icon ?? ICONS[place.kind]}
       title={place.name}
-      detail={place.area}
+      detail={[place.area, isCramped && distance].filter(Boolean).join('\n')}
       trailing={
-        near && (
+        distance && !isCramped ? (
           <Words muted kind="detail">
-            {describeDistance(near, place)}
+            {distance}
           </Words>
-        )
+        ) : null
       }
       onPress={() => onPick(place)}
     />

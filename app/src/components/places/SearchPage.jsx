@@ -29,6 +29,7 @@ export default function SearchPage({ text, onChangeText, onSubmit, children }) {
         aria-label={LABEL}
         value={text}
         maxLength={LONGEST_SEARCH}
+        maxFontSizeMultiplier={1.3}
         autoCorrect={false}
         autoComplete="off"
         autoCapitalize="words"

@@ -1,5 +1,6 @@
 import { formatPence } from '@zoneahead/core/format/amounts';
 import { assessZone } from '@zoneahead/core/zones/assessZone';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
 import Panel from '../common/Panel';
@@ -15,11 +16,12 @@ export default function BanWarning({
   const { solid, onSolid } = usePalette().danger;
   const { penaltyPence } = assessZone(zone, vehicle, enterAt);
   const penalty = penaltyPence ? `, ${formatPence(penaltyPence)} penalty` : '';
+  const Line = useIsCramped() ? Column : Row;
   return (
     <Panel role="alert" style={{ backgroundColor: solid }}>
-      <Row>
+      <Line>
         <Glyph name={OUTCOME_LOOKS.ban.icon} size={40} color={onSolid} />
-        <Column fill gap={null}>
+        <Column fill={Line === Row} gap={null}>
           <Words kind="largeTitle" color={onSolid}>
             Do not enter{penalty}
           </Words>
@@ -28,7 +30,7 @@ export default function BanWarning({
             You cannot pay to go in.
           </Words>
         </Column>
-      </Row>
+      </Line>
     </Panel>
   );
 }

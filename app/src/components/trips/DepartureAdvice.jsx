@@ -3,6 +3,7 @@ import {
   adviseOnDeparture,
   MARGIN_MINUTES,
 } from '@zoneahead/core/trips/departureAdvice';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useMinute } from '../../hooks/useMinute';
 import { usePalette } from '../../hooks/usePalette';
 import { useZones } from '../../hooks/useZones';
@@ -23,6 +24,7 @@ function describeCloseCall(other, trip) {
 export default function DepartureAdvice({ trip, vehicle, isBusy, onChoose }) {
   const { zones } = useZones();
   const { onSoft, ink } = usePalette().good;
+  const isCramped = useIsCramped();
   const now = useMinute();
   const { closeCall, cheaper } = useMemo(
     () => adviseOnDeparture(trip, { zones, vehicle, now }),
@@ -37,7 +39,7 @@ export default function DepartureAdvice({ trip, vehicle, isBusy, onChoose }) {
           onPress={() => onChoose(cheaper.departAt)}
         >
           <Row>
-            <IconTile icon="clock-check-outline" tone="good" />
+            {!isCramped && <IconTile icon="clock-check-outline" tone="good" />}
             <Column fill gap={null}>
               <Words kind="title" color={onSoft}>
                 Leave at {clockOnTrip(cheaper.departAt, trip)} and{' '}

@@ -3,6 +3,7 @@ import { formatDayFrom } from '@zoneahead/core/format/dates';
 import { capitalise } from '@zoneahead/core/format/words';
 import { addYears } from '@zoneahead/core/time/calendar';
 import { londonDate } from '@zoneahead/core/time/london';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useMinute } from '../../hooks/useMinute';
 import Choices from '../common/Choices';
 import DateField from '../common/DateField';
@@ -16,6 +17,7 @@ const TIMINGS = [
 export default function DepartureFields({ form }) {
   const { values, errors, change, setIsLater } = form;
   const now = useMinute();
+  const ownLine = useIsCramped() && styles.ownLine;
   const today = londonDate(now);
   return (
     <>
@@ -34,7 +36,7 @@ export default function DepartureFields({ form }) {
             min={today}
             max={addYears(today, 1)}
             format={date => capitalise(formatDayFrom(date, now))}
-            style={styles.date}
+            style={[styles.date, ownLine]}
             onChange={date => change({ date })}
           />
           <DateField
@@ -42,7 +44,7 @@ export default function DepartureFields({ form }) {
             label="UK time"
             value={values.time}
             error={errors.time?.message}
-            style={styles.time}
+            style={[styles.time, ownLine]}
             onChange={time => change({ time })}
           />
         </Row>
@@ -55,4 +57,5 @@ const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
   date: { flexGrow: 1, flexBasis: 150 },
   time: { flexGrow: 1, flexBasis: 115 },
+  ownLine: { flexBasis: '100%' },
 });

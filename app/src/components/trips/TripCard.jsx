@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatMiles } from '@zoneahead/core/format/amounts';
 import { isUndriven } from '@zoneahead/core/trips/tripStatus';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useMinute } from '../../hooks/useMinute';
 import { usePalette } from '../../hooks/usePalette';
 import { useQuotedTrip } from '../../hooks/useQuotedTrip';
@@ -18,6 +19,7 @@ import { describeDeparture, summariseCost } from './tripWording';
 export default function TripCard({ trip: saved }) {
   const navigation = useNavigation();
   const palette = usePalette();
+  const isCramped = useIsCramped();
   const trip = useQuotedTrip(saved);
   const now = useMinute();
   const isMoot = isUndriven(trip, now);
@@ -28,7 +30,7 @@ export default function TripCard({ trip: saved }) {
       onPress={() => navigation.navigate('TripSummary', { tripId: trip.id })}
     >
       <Row>
-        <IconTile icon="map-marker-path" size={48} />
+        {!isCramped && <IconTile icon="map-marker-path" size={48} />}
         <Column fill gap={null}>
           <Words kind="label" color={palette.info.ink}>
             {describeDeparture(trip, now)}

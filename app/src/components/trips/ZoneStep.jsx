@@ -3,6 +3,7 @@ import { countOf, formatPence } from '@zoneahead/core/format/amounts';
 import { describeHours } from '@zoneahead/core/zones/hoursWording';
 import { ZONE_TYPE_NAMES } from '@zoneahead/core/zones/zoneDefaults';
 import { size } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 import ActionButton from '../common/ActionButton';
 import Pill from '../common/Pill';
@@ -31,6 +32,7 @@ function explainTiming({ zone, active, activeAtDeparture, outcome, days }) {
 
 export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
   const palette = usePalette();
+  const isCramped = useIsCramped();
   const { zone, outcome, active, applies } = hit;
   const isCostly = outcome !== 'free';
   const pillLook = { tone: OUTCOME_LOOKS[outcome].tone, solid: isCostly };
@@ -38,6 +40,7 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
     hit.enterAt === trip.departAt
       ? 'From the start'
       : `About ${clockOnTrip(hit.enterAt, trip)}`;
+  const facts = [ZONE_TYPE_NAMES[zone.type], arrival];
   const liability = hit.isUnconfirmed ? 'May apply' : 'Applies';
   return (
     <TimelineStep
@@ -46,8 +49,11 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
       marker={<ZoneRoundel type={zone.type} />}
     >
       <Tappable onPress={onOpen} style={styles.head}>
-        <Row gap="sm">
-          <Words kind="rowTitle" style={styles.name}>
+        <Row wrap gap={isCramped ? null : 'sm'}>
+          <Words
+            kind="rowTitle"
+            style={isCramped ? styles.ownLine : styles.name}
+          >
             {zone.name}
           </Words>
           <Words
@@ -59,7 +65,7 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
           </Words>
         </Row>
         <Words muted kind="detail">
-          {dotted(ZONE_TYPE_NAMES[zone.type], arrival)}
+          {isCramped ? facts.join('\n') : dotted(...facts)}
         </Words>
       </Tappable>
       <Row wrap gap="xs">
@@ -93,4 +99,5 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
 const styles = StyleSheet.create({
   head: { minHeight: size.touch },
   name: { flex: 1 },
+  ownLine: { width: '100%' },
 });

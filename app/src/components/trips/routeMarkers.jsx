@@ -5,9 +5,19 @@ import { costlyHits } from '@zoneahead/core/trips/ranking';
 import { timedRoute } from '@zoneahead/core/trips/timedRoute';
 import { brand } from '../../config/palettes';
 import { radius } from '../../config/tokens';
+import Glyph from '../common/Glyph';
 import ZoneRoundel from '../common/ZoneRoundel';
 import MapTag from '../nearby/MapTag';
 import PlacePin from '../places/PlacePin';
+import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
+
+const SIGN_DP = 30;
+
+const NoEntrySign = () => (
+  <View style={styles.sign}>
+    <Glyph name={OUTCOME_LOOKS.ban.icon} size={SIGN_DP} color={brand.red} />
+  </View>
+);
 
 export const endMarkers = points => [
   {
@@ -27,10 +37,10 @@ export const endMarkers = points => [
   },
 ];
 
-/** A roundel where the route enters each zone that bans or charges. */
+/** A sign where the route enters each zone that bans or charges. */
 export function entryMarkers(trip, zoneById) {
   const route = timedRoute(trip);
-  return costlyHits(trip).flatMap(({ zoneId }) => {
+  return costlyHits(trip).flatMap(({ zoneId, outcome }) => {
     const zone = zoneById(zoneId);
     const { enterS } = trip.visits.find(visit => visit.zoneId === zoneId);
     if (!zone || enterS === 0) return [];
@@ -41,7 +51,12 @@ export function entryMarkers(trip, zoneById) {
       lng,
       label: `Enters ${zone.name}`,
       zIndex: 1,
-      view: <ZoneRoundel type={zone.type} size={30} />,
+      view:
+        outcome === 'ban' ? (
+          <NoEntrySign />
+        ) : (
+          <ZoneRoundel type={zone.type} size={SIGN_DP} />
+        ),
     };
   });
 }
@@ -65,6 +80,7 @@ export function priceTag(route, points, rivalPoints, isChosen) {
 }
 
 const styles = StyleSheet.create({
+  sign: { borderRadius: radius.round, backgroundColor: brand.white },
   start: {
     width: 18,
     height: 18,

@@ -9,6 +9,7 @@ import VehiclePicker from '../../components/garage/VehiclePicker';
 import Column from '../../components/layout/Column';
 import Row from '../../components/layout/Row';
 import { useGarage } from '../../hooks/useGarage';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 
 /** The vehicle that the directory is for. A tap chooses another. */
@@ -16,13 +17,14 @@ export default function PricedVehicle({ onAdd }) {
   const { hero, onHero, onHeroMuted, good } = usePalette();
   const { chosen, choose } = useGarage();
   const [isPicking, setIsPicking] = useState(false);
+  const Line = useIsCramped() ? Column : Row;
   return (
     <>
       <Panel
         style={{ backgroundColor: hero }}
         onPress={chosen ? () => setIsPicking(true) : onAdd}
       >
-        <Row>
+        <Line>
           <Glyph
             name={CATEGORY_ICONS[chosen?.category ?? 'car']}
             size={36}
@@ -43,7 +45,7 @@ export default function PricedVehicle({ onAdd }) {
           <Words kind="strong" color={good.solid}>
             {chosen ? 'Change' : 'Add yours'}
           </Words>
-        </Row>
+        </Line>
       </Panel>
       {isPicking && (
         <VehiclePicker
