@@ -65,11 +65,15 @@ test('an email is confirmed by its link, and changed with a code', async ({
   await openFromAccount(page, 'Confirm your email');
   await expect(field(page, 'Email')).toHaveValue(driver.email);
   await inspectScreen(page, 'confirm-email');
-  await phone.openLink((await letterTo(backend, driver.email, 'Confirm')).link);
+  const { link } = await letterTo(backend, driver.email, 'Confirm');
+  await phone.openLink(link);
   await expect(heading(page, 'Email confirmed')).toBeVisible();
   await inspectScreen(page, 'email-confirmed');
   await button(page, 'Done').click();
   await expect(page.getByText('Confirm your email')).toHaveCount(0);
+  await phone.openLink(link);
+  await expect(page.getByText('which is already confirmed')).toBeVisible();
+  await button(page, 'Done').click();
 
   const email = newAddress();
   await openFromAccount(page, 'Profile');
@@ -229,11 +233,23 @@ test('deleting the account ends its sign-in and its reminders', async ({
   await addVehicle(driver, INSURED_CAR);
   await signIn(page, driver);
   await expect.poll(() => scheduledOn(phone)).not.toEqual([]);
+  async function confirmDeletion() {
+    await field(page, 'Current password').fill(driver.password);
+    await button(page, 'Delete my account').click();
+    await button(page, 'Delete').click();
+  }
+
+  await phone.setOnline(false);
   await openFromAccount(page, 'Delete account');
-  await field(page, 'Current password').fill(driver.password);
   await inspectScreen(page, 'delete-account');
-  await button(page, 'Delete my account').click();
-  await button(page, 'Delete').click();
+  await confirmDeletion();
+  await button(page, 'Retry').waitFor();
+  await button(page, 'Back').click();
+  await openFromAccount(page, 'Delete account');
+  // Counted at once, since the toast would also time out by itself.
+  expect(await button(page, 'Retry').count()).toBe(0);
+  await phone.setOnline(true);
+  await confirmDeletion();
 
   await submitSignIn(page, driver);
   await expect(page.getByText('Wrong email or password.')).toBeVisible();

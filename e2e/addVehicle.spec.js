@@ -93,6 +93,8 @@ test('Acceptance 3: a registration cannot be added twice', async ({
   await expect(shown(page, 'Already in your garage')).toBeVisible();
   await inspectScreen(page, 'add-duplicate');
   expect(await garageOf(driver)).toHaveLength(1);
+  await cardFor(page, 'Ford Focus').click();
+  await expect(button(page, 'Book MOT')).toBeVisible();
 });
 
 test('a plate added meanwhile on another phone is refused, and no answer is lost', async ({
@@ -111,10 +113,12 @@ test('a plate added meanwhile on another phone is refused, and no answer is lost
   await expect(shown(page, 'Already in your garage')).toBeVisible();
 
   await button(page, 'Back').click();
+  await expect(shown(page, 'Is this your vehicle?')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
-  await button(page, 'Change registration').click();
-  await page.getByRole('textbox', { name: 'Registration' }).fill('NEW1');
+  await page.getByRole('textbox', { name: 'Registration' }).fill('exo9 prd');
   await button(page, 'Find vehicle').click();
+  await expect(page.getByRole('textbox')).toHaveValue('EX09 PRD');
   await button(page, "Yes, that's my vehicle").click();
   await expect(nickname).toHaveValue('Runabout');
   await saveVehicle(page);
@@ -137,7 +141,7 @@ test('a vehicle added offline survives a restart and fills in once online', asyn
   await inspectScreen(page, 'vehicle-pending');
 
   await page.reload();
-  const card = cardFor(page, 'AB12 CDE');
+  const card = cardFor(page, /AB12 CDE.*Insurance/);
   await expect(card).toContainText('MOT check pending');
   await expect(card).not.toContainText('In date');
   await inspectScreen(page, 'home-pending');

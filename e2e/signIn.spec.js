@@ -53,7 +53,7 @@ test.describe('on a first launch', () => {
     await expect(heading(page, 'See zones coming')).toBeVisible();
     expect((await phone.state()).permissions.location).toBe('undecided');
     await inspectScreen(page, 'ask-location');
-    await button(page, 'Continue').click();
+    await button(page, 'Continue').dblclick();
     await expect(heading(page, 'Hear in good time')).toBeVisible();
     await inspectScreen(page, 'ask-notifications');
     await button(page, 'Continue').click();
@@ -104,6 +104,48 @@ test('a failed sign-in says why, and Retry finishes it', async ({
   await phone.setOnline(true);
   await button(page, 'Retry').click();
   await expectTab(page, 'Home');
+});
+
+test('signing up with a known address leads to signing in', async ({
+  page,
+  driver,
+}) => {
+  await page.goto('/');
+  await button(page, 'Create an account').click();
+  await field(page, 'Email').focus();
+  await field(page, 'Name').fill('Test Driver');
+  await field(page, 'Password').fill(NEW_PASSWORD);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await field(page, 'Email').fill(driver.email);
+  await button(page, 'Create account').click();
+  await button(page, 'Sign in with this email').waitFor();
+  await inspectScreen(page, 'email-taken');
+  await button(page, 'Sign in with this email').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(field(page, 'Email')).toHaveValue(driver.email);
+});
+
+test('Return pressed twice sends one email, whose code works after a restart', async ({
+  page,
+  backend,
+  driver,
+}) => {
+  const held = [];
+  await page.route('**/api/auth/**', route => held.push(route));
+  await askForEmail(page, 'Forgot password?', driver.email);
+  await expect.poll(() => held).toHaveLength(1);
+  await field(page, 'Email').press('Enter');
+  await held[0].continue();
+  const { code } = await letterTo(backend, driver.email, 'Reset');
+  expect(held).toHaveLength(1);
+  await page.unrouteAll();
+
+  await page.reload();
+  await field(page, 'Email').fill(` ${driver.email.toUpperCase()}`);
+  await button(page, 'Forgot password?').click();
+  await button(page, 'I already have a code').click();
+  await field(page, '6-digit code').fill(code.replace(/^.../, '$& '));
+  await expect(heading(page, 'Choose a new password')).toBeVisible();
 });
 
 test("a friend's link and a typed code make an account with no password", async ({

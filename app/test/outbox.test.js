@@ -1,8 +1,10 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
+import { selectIsStalled } from '../src/store/slices/connection';
 import {
   resendRefused,
   selectPendingWrites,
   selectRefusedWrites,
+  sendWaitingWrites,
   submitWrite,
 } from '../src/store/slices/outbox';
 import { signOut } from '../src/store/slices/session';
@@ -121,6 +123,35 @@ test.each([
   await app.signIn();
   expect(await app.dispatch(note(1))).toEqual({ isSent: false });
   expect(selectPendingWrites(app.getState())).toHaveLength(1);
+});
+
+test('a form does not wait for a request that hangs, and its refusal is still shown', async () => {
+  let answer;
+  app = await launchApp({
+    serve: ({ url }) =>
+      url === '/notes' && new Promise(resolve => (answer = resolve)),
+  });
+  await app.signIn();
+  jest.useFakeTimers();
+  const saving = app.dispatch(note(1));
+  await jest.advanceTimersByTimeAsync(5000);
+  jest.useRealTimers();
+  expect(await saving).toEqual({ isSent: false });
+
+  answer(REFUSAL);
+  await settle();
+  expect(selectRefusedWrites(app.getState())).toHaveLength(1);
+});
+
+test('the queue is stalled while the server is down, until a write gets through', async () => {
+  let status = 503;
+  app = await launchApp({ serve: ({ url }) => url === '/notes' && { status } });
+  await app.signIn();
+  await app.dispatch(note(1));
+  expect(selectIsStalled(app.getState())).toBe(true);
+  status = 200;
+  await app.dispatch(sendWaitingWrites());
+  expect(selectIsStalled(app.getState())).toBe(false);
 });
 
 test('a queued write waits through sign-out for its own driver', async () => {

@@ -63,6 +63,8 @@ export const deadlinesOf = (vehicle, today) =>
     return { ...due, daysLeft, level: levelFor(daysLeft) };
   });
 
+export const isPressing = ({ level }) => level === 'amber' || level === 'red';
+
 export function isMotExempt(vehicle, today) {
   const { basis, dueDate } = motDue(vehicle);
   return basis === 'historic' || (basis === 'first' && dueDate >= today);
@@ -79,6 +81,13 @@ export const byUrgency = (vehicles, today) =>
       return { vehicle, deadlines, nearest: [...deadlines].sort(bySoonest)[0] };
     })
     .sort((a, b) => bySoonest(a.nearest, b.nearest));
+
+/** Where the usual one-year renewal of a policy that is due would end, or null. */
+export function yearRenewal(deadline, today) {
+  if (!isPressing(deadline)) return null;
+  const renewed = addYears(deadline.dueDate, 1);
+  return daysBetween(today, renewed) > AMBER_DAYS ? renewed : null;
+}
 
 /** A pass from this day on keeps the anniversary: a month, less a day, early. */
 export const earliestRetest = motExpiry => addDays(addMonths(motExpiry, -1), 1);

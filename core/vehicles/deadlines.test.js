@@ -4,6 +4,7 @@ import {
   deadlinesOf,
   earliestRetest,
   isMotExempt,
+  yearRenewal,
 } from './deadlines.js';
 import { newVehicle } from './garage.js';
 
@@ -86,4 +87,15 @@ test.each([
   ['2027-03-31', '2027-03-01'],
 ])('an MOT ending %s keeps its date if tested from %s', (expiry, earliest) => {
   expect(earliestRetest(expiry)).toBe(earliest);
+});
+
+test.each([
+  ['2027-02-11', '2028-02-11'],
+  ['2026-11-01', '2027-11-01'],
+  ['2027-02-12', null], // not due yet
+  ['2025-06-01', null], // a year on has also passed
+  [null, null],
+])('insurance that ends on %s is offered a renewal to %s', (date, offer) => {
+  const [, insurance] = deadlinesOf(vehicle({ insuranceExpiry: date }), TODAY);
+  expect(yearRenewal(insurance, TODAY)).toBe(offer);
 });

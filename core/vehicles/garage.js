@@ -39,8 +39,13 @@ export const BLANK_VEHICLE = {
 
 /** Why a garage cannot take this registration, as `{ code, message }`, or null. */
 export function whyNotAdd(vehicles, registration) {
-  if (vehicles.some(vehicle => vehicle.registration === registration)) {
-    return { code: 'duplicate-vehicle', message: 'Already in your garage' };
+  const twin = vehicles.find(vehicle => vehicle.registration === registration);
+  if (twin) {
+    return {
+      code: 'duplicate-vehicle',
+      message: 'Already in your garage',
+      vehicleId: twin.id,
+    };
   }
   if (vehicles.length >= GARAGE_CAP) {
     return {

@@ -1,4 +1,8 @@
-import { describePayBy, paymentTerms } from './payment.js';
+import {
+  describeNextDeadline,
+  describePayBy,
+  paymentTerms,
+} from './payment.js';
 import { at, OLD_DIESEL, vehicle, zone } from './test/catalogue.js';
 
 const termsFor = (id, time, subject = OLD_DIESEL) =>
@@ -16,6 +20,15 @@ test.each([
   expect(
     describePayBy(termsFor('london-ccz', '2027-01-12 10:00'), at(now)),
   ).toBe(words);
+});
+
+test('the short deadline is the one for the price that is shown', () => {
+  const terms = termsFor('london-ccz', '2027-01-12 10:00');
+  expect(
+    ['2027-01-12 23:59', '2027-01-13 00:00'].map(now =>
+      describeNextDeadline(terms, at(now)),
+    ),
+  ).toEqual(['Pay by midnight tonight', 'Pay by midnight on Fri 15 Jan']);
 });
 
 test('a deadline is London midnight, across a change of the clocks', () => {

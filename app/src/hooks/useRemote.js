@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../store/slices/connection';
-import { toastNetworkFault } from '../utils/toasts';
+import { toastNetworkFault, withdrawRetry } from '../utils/toasts';
 
 /**
  * Reads through `thunk(query)`, again whenever the query changes; null waits.
@@ -28,6 +28,7 @@ export function useRemote(thunk, query = {}) {
     );
     return () => {
       isCurrent = false;
+      withdrawRetry(retry);
     };
   }, [dispatch, thunk, request]);
 

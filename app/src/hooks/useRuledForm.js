@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 /** A form checked by shared rules, which also shows a server's field faults. */
@@ -15,5 +15,17 @@ export function useRuledForm(rules, defaultValues, fault) {
       setError(field, { message });
     }
   }, [fault, setError]);
-  return form;
+
+  // A busy button is disabled, but the keyboard's return key is not.
+  const isSending = useRef(false);
+  const handleSubmit =
+    (...handlers) =>
+    async () => {
+      if (isSending.current) return;
+      isSending.current = true;
+      await form
+        .handleSubmit(...handlers)()
+        .finally(() => (isSending.current = false));
+    };
+  return { ...form, handleSubmit };
 }

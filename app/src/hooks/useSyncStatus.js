@@ -1,18 +1,23 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectIsOnline } from '../store/slices/connection';
+import { selectIsOnline, selectIsStalled } from '../store/slices/connection';
 import {
   refusalDismissed,
   resendRefused,
   selectPendingWrites,
   selectRefusedWrites,
+  sendWaitingWrites,
 } from '../store/slices/outbox';
+import { useTask } from './useTask';
 
 export const useIsOnline = () => useSelector(selectIsOnline);
+
+export const useSendNow = () => useTask(sendWaitingWrites);
 
 export function useSyncStatus() {
   const dispatch = useDispatch();
   return {
     isOnline: useIsOnline(),
+    isStalled: useSelector(selectIsStalled),
     waitingCount: useSelector(selectPendingWrites).length,
     refused: useSelector(selectRefusedWrites),
     resend: id => dispatch(resendRefused(id)),

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { toastNetworkFault, withdrawRetry } from '../utils/toasts';
 
@@ -15,6 +15,8 @@ export function useTask(thunk, { onDone } = {}) {
   const latestOnDone = useRef();
   latestOnDone.current = onDone;
   const retry = useRef();
+  // Once the driver has left, Retry would do what they have walked away from.
+  useEffect(() => () => withdrawRetry(retry.current), []);
 
   const run = useCallback(
     async function attempt(...args) {

@@ -1,7 +1,8 @@
 import { v4 as uuid } from 'uuid';
 import { MINUTE_MS, SECOND_MS } from '@zoneahead/core/time/units';
 import { oneAtATime } from '../utils/oneAtATime';
-import { toastProblem } from '../utils/toasts';
+import { toastProblem, withdrawRetry } from '../utils/toasts';
+import { deliveryStalled } from './slices/connection';
 import {
   selectPendingWrites,
   writeApplied,
@@ -13,6 +14,9 @@ import { selectIsSignedIn } from './slices/session';
 
 // A write that crashes the server every time must not hold up the rest for ever.
 const CRASHES_BEFORE_SETTING_ASIDE = 8;
+
+// On one bar of signal a request hangs. The write is safe, so its form moves on.
+const FORM_PATIENCE_MS = 4 * SECOND_MS;
 
 /** Takes the outbox to the server in order. Its ids make a repeat harmless. */
 export function createCourier({ store, http, persistence }) {
@@ -59,12 +63,14 @@ export function createCourier({ store, http, persistence }) {
       store.dispatch(writeRefused({ write, reason: fault.message }));
       toastProblem(`${write.label}: ${fault.message}`);
     }
+    if (!nextWrite()) withdrawRetry(retryNow);
   }
 
   function retryLater(fault) {
     setbacks = [...setbacks, fault].slice(-CRASHES_BEFORE_SETTING_ASIDE);
     const pauseMs = Math.min(MINUTE_MS, 2 ** setbacks.length * SECOND_MS);
     retryTimer = setTimeout(deliver, pauseMs);
+    store.dispatch(deliveryStalled());
   }
 
   const deliver = oneAtATime(async () => {
@@ -79,10 +85,20 @@ export function createCourier({ store, http, persistence }) {
     }
   });
 
-  function tellStillWaiting(id) {
-    if (!selectPendingWrites(store.getState()).some(w => w.id === id)) return;
-    toastProblem("Saved on this phone. We'll send it when we can.", () =>
-      deliver().then(() => tellStillWaiting(id)),
+  function tellStillWaiting() {
+    if (!selectPendingWrites(store.getState()).length) return;
+    toastProblem("Saved on this phone. We'll send it when we can.", retryNow);
+  }
+
+  const retryNow = () => deliver().then(tellStillWaiting);
+
+  function deliverBriefly() {
+    let timer;
+    const patience = new Promise(resolve => {
+      timer = setTimeout(resolve, FORM_PATIENCE_MS);
+    });
+    return Promise.race([deliver(), patience]).finally(() =>
+      clearTimeout(timer),
     );
   }
 
@@ -90,18 +106,19 @@ export function createCourier({ store, http, persistence }) {
     const id = uuid();
     outcomes.set(id, { isSent: false });
     store.dispatch(writeQueued({ ...description, id }));
-    await deliver();
+    await deliverBriefly();
     const outcome = outcomes.get(id);
     outcomes.delete(id);
     if (outcome.fault) throw outcome.fault;
     await persistence.flush();
-    tellStillWaiting(id);
+    if (!outcome.isSent) tellStillWaiting();
     return outcome;
   }
 
   return {
     submit,
     deliver,
+    retryNow,
     appliedCount: () => appliedCount,
     stop() {
       isStopped = true;

@@ -8,6 +8,7 @@ import Words from './Words';
 const LOOKS = {
   main: p => [p.primary, p.onPrimary],
   tonal: p => [p.info.soft, p.info.onSoft],
+  onCard: p => [p.page, p.primary],
   lime: p => [p.good.solid, p.good.onSolid],
   danger: p => [p.danger.solid, p.danger.onSolid],
   plain: p => ['transparent', p.primary],

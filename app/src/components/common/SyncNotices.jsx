@@ -1,12 +1,31 @@
 import { countOf } from '@zoneahead/core/format/amounts';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSendNow, useSyncStatus } from '../../hooks/useSyncStatus';
 import Row from '../layout/Row';
 import ActionButton from './ActionButton';
 import Notice from './Notice';
 
-/** Says when the phone is offline, and lists writes that the server refused. */
+function Stalled({ count }) {
+  const { run, isBusy } = useSendNow();
+  return (
+    <Notice
+      tone="neutral"
+      icon="cloud-alert"
+      message={`Can't reach ZoneAhead. ${countOf(count, 'change')} will be sent when we can.`}
+    >
+      <ActionButton
+        label="Send now"
+        scale="small"
+        isBusy={isBusy}
+        onPress={run}
+      />
+    </Notice>
+  );
+}
+
+/** Says why writes are waiting, and lists those that the server refused. */
 export default function SyncNotices() {
-  const { isOnline, waitingCount, refused, resend, dismiss } = useSyncStatus();
+  const { isOnline, isStalled, waitingCount, refused, resend, dismiss } =
+    useSyncStatus();
   return (
     <>
       {!isOnline && (
@@ -19,6 +38,9 @@ export default function SyncNotices() {
               : 'Offline. Showing what is saved on this phone.'
           }
         />
+      )}
+      {isOnline && isStalled && waitingCount > 0 && (
+        <Stalled count={waitingCount} />
       )}
       {refused.map(({ id, label, reason }) => (
         <Notice

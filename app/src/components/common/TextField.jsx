@@ -20,7 +20,8 @@ export default function TextField({ control, name, label, hint, ...rest }) {
         error={fieldState.invalid}
         outlineStyle={OUTLINE}
         onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        // Passing over an empty field is no mistake until the form is sent.
+        onBlur={field.value ? field.onBlur : undefined}
         {...rest}
       />
       <FieldNote error={fieldState.error?.message} hint={hint} />

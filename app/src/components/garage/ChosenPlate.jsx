@@ -8,6 +8,8 @@ import Column from '../layout/Column';
 import Row from '../layout/Row';
 import { MISSING_RECORD } from './vehicleLooks';
 
+const WITHIN_CARD = { maxWidth: '100%' };
+
 /** Heads the questions about a new vehicle with what its lookup found. */
 export default function ChosenPlate({ known, onChange }) {
   const { registration, lookupStatus, isUnknown } = known;
@@ -16,8 +18,8 @@ export default function ChosenPlate({ known, onChange }) {
   return (
     <Column>
       <Panel>
-        <Row>
-          <Column fill gap="xs">
+        <Row wrap spread gap="xs">
+          <Column gap="xs" style={WITHIN_CARD}>
             <NumberPlate registration={registration} size={20} />
             {caption && <Words kind="title">{caption}</Words>}
           </Column>
@@ -34,7 +36,7 @@ export default function ChosenPlate({ known, onChange }) {
         <Notice
           tone="caution"
           title={MISSING_RECORD.notFound}
-          message="Check for O typed as 0, or I as 1. If it is right, the vehicle may be brand new or imported, so enter it by hand."
+          message="Check each character. If it is right, the vehicle may be brand new or imported, so enter it by hand."
         />
       )}
     </Column>

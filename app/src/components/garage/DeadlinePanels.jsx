@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { deadlinesOf } from '@zoneahead/core/vehicles/deadlines';
+import { useState } from 'react';
+import { formatDate } from '@zoneahead/core/format/dates';
+import {
+  byUrgency,
+  isPressing,
+  yearRenewal,
+} from '@zoneahead/core/vehicles/deadlines';
 import { retestAdvice } from '@zoneahead/core/vehicles/reminderWording';
 import { useToday } from '../../hooks/useToday';
 import { useVehicleEdits } from '../../hooks/useVehicleTasks';
@@ -9,6 +15,7 @@ import Panel from '../common/Panel';
 import Words from '../common/Words';
 import Column from '../layout/Column';
 import Countdown from './Countdown';
+import MotRefresh from './MotRefresh';
 import { LEVEL_LOOKS } from './vehicleLooks';
 
 const MOT_ADVICE = {
@@ -16,8 +23,7 @@ const MOT_ADVICE = {
     'It needs no MOT, unless it has been substantially changed in the last 30 years.',
   first: 'It is new enough to need no MOT until then.',
   unknown: 'The date is on its latest MOT certificate.',
-  expired:
-    'Without an MOT you may drive it only to a repair or a booked test. Renewed it? Refresh the history below.',
+  expired: 'Without an MOT you may drive it only to a repair or a booked test.',
 };
 
 const motAdvice = ({ basis, dueDate, daysLeft }, today) =>
@@ -30,40 +36,85 @@ const DeadlinePanel = ({ deadline, children }) => (
   </Panel>
 );
 
-export default function DeadlinePanels({ vehicle }) {
+function MotPanel({ vehicle, deadline, today }) {
   const navigation = useNavigation();
-  const today = useToday();
   const { change } = useVehicleEdits(vehicle);
-  const [mot, insurance] = deadlinesOf(vehicle, today);
-  const isMotTyped =
-    mot.basis === 'unknown' || vehicle.typedFacts.includes('motExpiry');
+  const isTyped =
+    deadline.basis === 'unknown' || vehicle.typedFacts.includes('motExpiry');
   return (
-    <Column>
-      <DeadlinePanel deadline={mot}>
-        <Words kind="detail">{motAdvice(mot, today)}</Words>
-        {isMotTyped && (
-          <DateField
-            label="MOT expiry"
-            value={vehicle.motExpiry}
-            onChange={motExpiry => change({ motExpiry })}
-          />
-        )}
+    <DeadlinePanel deadline={deadline}>
+      <Words kind="detail">{motAdvice(deadline, today)}</Words>
+      {isTyped && (
+        <DateField
+          label="MOT expiry"
+          value={vehicle.motExpiry}
+          onChange={motExpiry => change({ motExpiry })}
+        />
+      )}
+      <Column gap="xs">
         <ActionButton
           label="Book MOT"
           icon="calendar-check"
+          look={isPressing(deadline) ? 'main' : 'onCard'}
           scale="small"
           onPress={() =>
             navigation.navigate('BookMot', { vehicleId: vehicle.id })
           }
         />
-      </DeadlinePanel>
-      <DeadlinePanel deadline={insurance}>
-        <DateField
-          label="Insurance expiry"
-          value={vehicle.insuranceExpiry}
-          onChange={insuranceExpiry => change({ insuranceExpiry })}
-        />
-      </DeadlinePanel>
-    </Column>
+        {isPressing(deadline) && (
+          <MotRefresh
+            vehicleId={vehicle.id}
+            label="Check for a new pass"
+            look="plain"
+          />
+        )}
+      </Column>
+    </DeadlinePanel>
   );
+}
+
+function InsurancePanel({ vehicle, deadline, today }) {
+  const { change } = useVehicleEdits(vehicle);
+  const setExpiry = insuranceExpiry => change({ insuranceExpiry });
+  const renewal = yearRenewal(deadline, today);
+  return (
+    <DeadlinePanel deadline={deadline}>
+      {renewal && (
+        <ActionButton
+          label={`I've renewed to ${formatDate(renewal)}`}
+          icon="check"
+          scale="small"
+          onPress={() => setExpiry(renewal)}
+        />
+      )}
+      <DateField
+        label="Insurance expiry"
+        value={vehicle.insuranceExpiry}
+        onChange={setExpiry}
+      />
+    </DeadlinePanel>
+  );
+}
+
+export default function DeadlinePanels({ vehicle }) {
+  const today = useToday();
+  const [
+    {
+      deadlines: [mot, insurance],
+      nearest,
+    },
+  ] = byUrgency([vehicle], today);
+  // Settled on arrival, so that a renewal does not move them under the finger.
+  const [isInsuranceFirst] = useState(
+    nearest === insurance && isPressing(insurance),
+  );
+  const panels = [
+    <MotPanel key="mot" deadline={mot} {...{ vehicle, today }} />,
+    <InsurancePanel
+      key="insurance"
+      deadline={insurance}
+      {...{ vehicle, today }}
+    />,
+  ];
+  return <Column>{isInsuranceFirst ? panels.reverse() : panels}</Column>;
 }

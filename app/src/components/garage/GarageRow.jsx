@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { judgeCompliance } from '@zoneahead/core/vehicles/compliance';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import Glyph from '../common/Glyph';
 import IconTile from '../common/IconTile';
 import NumberPlate from '../common/NumberPlate';
@@ -17,12 +18,15 @@ import {
 
 export default function GarageRow({ vehicle }) {
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const open = () =>
     navigation.navigate('VehicleDetail', { vehicleId: vehicle.id });
   return (
     <Panel onPress={open}>
       <Row>
-        <IconTile icon={CATEGORY_ICONS[vehicle.category]} size={52} />
+        {!isCramped && (
+          <IconTile icon={CATEGORY_ICONS[vehicle.category]} size={52} />
+        )}
         <Column fill gap={null}>
           <Words kind="largeTitle" numberOfLines={2}>
             {nameBesidePlate(vehicle)}

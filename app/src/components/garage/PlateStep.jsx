@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { formatRegistration } from '@zoneahead/core/format/registration';
 import { plateRules } from '@zoneahead/core/schemas/vehicle';
 import { useRuledForm } from '../../hooks/useRuledForm';
+import { useVehicle } from '../../hooks/useVehicle';
 import { usePlateLookup } from '../../hooks/useVehicleTasks';
 import { hideToast } from '../../utils/toasts';
 import ActionButton from '../common/ActionButton';
@@ -13,25 +15,30 @@ import Words from '../common/Words';
 import Column from '../layout/Column';
 import Page from '../layout/Page';
 import FoundVehicle from './FoundVehicle';
+import GarageRow from './GarageRow';
 import PlateField from './PlateField';
 
 /**
  * Takes a registration and looks it up. `onNext` gets what is then known of the
  * vehicle, with a `lookupStatus` of ok, pending or manual.
  */
-export default function PlateStep({ initialPlate, onNext }) {
-  const form = useRuledForm(plateRules, { reg: initialPlate });
-  const [record, setRecord] = useState(null);
+export default function PlateStep({ earlier, onNext }) {
+  const form = useRuledForm(plateRules, {
+    reg: formatRegistration(earlier.registration),
+  });
+  const [record, setRecord] = useState(
+    earlier.lookupStatus === 'ok' ? earlier : null,
+  );
 
   function goWithoutRecord(known) {
     hideToast();
     onNext({ registration: plateRules.cast(form.getValues()).reg, ...known });
   }
-  const lookup = usePlateLookup(found =>
-    found
-      ? setRecord(found)
-      : goWithoutRecord({ lookupStatus: 'manual', isUnknown: true }),
-  );
+  const lookup = usePlateLookup(found => {
+    setRecord(found);
+    if (found) form.setValue('reg', formatRegistration(found.registration));
+    else goWithoutRecord({ lookupStatus: 'manual', isUnknown: true });
+  });
   const find = form.handleSubmit(({ reg }) => {
     Keyboard.dismiss();
     hideToast();
@@ -45,6 +52,7 @@ export default function PlateStep({ initialPlate, onNext }) {
 
   const { fault, isBusy } = lookup;
   const isUnreachable = fault?.isNetwork || fault?.status === 429;
+  const twin = useVehicle(fault?.vehicleId);
   return (
     <Page
       title="Add a vehicle"
@@ -76,7 +84,7 @@ export default function PlateStep({ initialPlate, onNext }) {
         </Words>
       </Column>
       <PlateField
-        autoFocus
+        autoFocus={!record}
         control={form.control}
         name="reg"
         readOnly={isBusy}
@@ -84,6 +92,7 @@ export default function PlateStep({ initialPlate, onNext }) {
         onEdit={forgetAnswer}
         onSubmitEditing={find}
       />
+      {twin && <GarageRow vehicle={twin} />}
       {isBusy && <GhostCards count={1} label="Looking up the registration" />}
       {record && !isBusy && <FoundVehicle record={record} />}
       {isUnreachable && !record && (

@@ -3,6 +3,7 @@ import { space } from '../../config/tokens';
 import { useFootRoom } from '../../hooks/useFootRoom';
 import { themedSheet } from '../../hooks/usePalette';
 import NavyStatusBar from './NavyStatusBar';
+import PageFooter from './PageFooter';
 import TitleBar from './TitleBar';
 
 /**
@@ -45,7 +46,7 @@ export default function Page({
           </View>
         </ScrollView>
       )}
-      {footer && <View style={[styles.footer, footRoom]}>{footer}</View>}
+      {footer && <PageFooter>{footer}</PageFooter>}
     </KeyboardAvoidingView>
   );
 }
@@ -60,11 +61,4 @@ const useSheet = themedSheet(palette => ({
     paddingTop: space.sm,
   },
   underHero: { paddingTop: space.xl },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderTopColor: palette.card,
-  },
 }));

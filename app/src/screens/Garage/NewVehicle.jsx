@@ -47,10 +47,13 @@ export default function NewVehicle({ navigation }) {
   return (
     <>
       <LeaveGuard
-        when={form.formState.isDirty && !adding.isBusy && !vehicleId}
+        when={
+          (form.formState.isDirty || !isOnPlate) && !adding.isBusy && !vehicleId
+        }
+        onStepBack={isOnPlate ? undefined : () => setIsOnPlate(true)}
       />
       {isOnPlate ? (
-        <PlateStep initialPlate={known.registration} onNext={takePlate} />
+        <PlateStep earlier={known} onNext={takePlate} />
       ) : (
         <VehicleFormPage
           title="Add a vehicle"

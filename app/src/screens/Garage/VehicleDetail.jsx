@@ -19,7 +19,8 @@ export default function VehicleDetail({ navigation, route }) {
   const vehicle = useVehicle(vehicleId);
   const { discard } = useVehicleEdits(vehicle);
   const [isDeleting, setIsDeleting] = useState(false);
-  if (!vehicle) return <VehicleGone />;
+  // A page that is sliding away after Delete has nothing to explain.
+  if (!vehicle) return isDeleting ? <Page title="Vehicle" /> : <VehicleGone />;
 
   const edit = () => navigation.navigate('VehicleEditor', { vehicleId });
   return (

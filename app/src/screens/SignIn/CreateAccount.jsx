@@ -34,6 +34,9 @@ export default function CreateAccount({ navigation, route }) {
     [setValue, referralCode],
   );
 
+  const isTaken = fault?.code === 'email-taken' && form.formState.errors.email;
+  const signInInstead = () =>
+    navigation.popTo('SignIn', { email: form.getValues('email') });
   const emailInstead = () =>
     navigation.navigate('EmailEntry', {
       purpose: 'sign-in',
@@ -52,6 +55,14 @@ export default function CreateAccount({ navigation, route }) {
       <Column>
         <NameField control={control} {...leadingTo(form, 'email')} />
         <EmailField control={control} {...leadingTo(form, 'password')} />
+        {isTaken && (
+          <ActionButton
+            label="Sign in with this email"
+            look="tonal"
+            scale="small"
+            onPress={signInInstead}
+          />
+        )}
         <NewPasswordField
           control={control}
           label="Password"
@@ -69,7 +80,7 @@ export default function CreateAccount({ navigation, route }) {
           onPress={emailInstead}
         />
       </Column>
-      <LeaveGuard when={form.formState.isDirty} />
+      <LeaveGuard when={form.formState.isDirty && !isTaken} />
     </Page>
   );
 }

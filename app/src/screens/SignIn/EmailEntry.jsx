@@ -5,6 +5,7 @@ import CodeForm from '../../components/account/CodeForm';
 import FormFault from '../../components/account/FormFault';
 import Introduction from '../../components/account/Introduction';
 import ActionButton from '../../components/common/ActionButton';
+import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import { useRuledForm } from '../../hooks/useRuledForm';
 import { useEmailCode, useEmailRequest } from '../../hooks/useSignIn';
@@ -57,11 +58,19 @@ export default function EmailEntry({ navigation, route }) {
       </Introduction>
       <EmailField control={form.control} {...sending(submit)} />
       <FormFault fault={request.fault} form={form} />
-      <ActionButton
-        label="Send email"
-        isBusy={request.isBusy}
-        onPress={submit}
-      />
+      <Column gap="xs">
+        <ActionButton
+          label="Send email"
+          isBusy={request.isBusy}
+          onPress={submit}
+        />
+        <ActionButton
+          label="I already have a code"
+          look="plain"
+          scale="small"
+          onPress={form.handleSubmit(typed => setSent({ ...typed, purpose }))}
+        />
+      </Column>
     </Page>
   );
 }

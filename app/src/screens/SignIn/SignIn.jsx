@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { signInRules } from '@zoneahead/core/schemas/account';
 import {
@@ -17,7 +18,7 @@ import { space } from '../../config/tokens';
 import { useRuledForm } from '../../hooks/useRuledForm';
 import { useExpiredEmail, usePasswordSignIn } from '../../hooks/useSignIn';
 
-export default function SignIn({ navigation }) {
+export default function SignIn({ navigation, route }) {
   const expiredEmail = useExpiredEmail();
   const { run, isBusy, fault } = usePasswordSignIn();
   const form = useRuledForm(
@@ -28,6 +29,12 @@ export default function SignIn({ navigation }) {
   const submit = form.handleSubmit(credentials => run(credentials));
   const goTo = (screen, params) => () =>
     navigation.navigate(screen, { email: form.getValues('email'), ...params });
+
+  const { setValue } = form;
+  useEffect(() => {
+    if (route.params)
+      setValue('email', route.params.email, { shouldValidate: true });
+  }, [setValue, route.params]);
 
   return (
     <Page hero={<WelcomeHero />}>

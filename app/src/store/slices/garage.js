@@ -1,7 +1,10 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { v4 as uuid } from 'uuid';
-import { formatRegistration } from '@zoneahead/core/format/registration';
+import {
+  formatRegistration,
+  mendRegistration,
+} from '@zoneahead/core/format/registration';
 import {
   newVehicle,
   whyNotAdd,
@@ -124,7 +127,7 @@ function requireRoomFor(registration, state) {
   if (obstacle) throw new RequestFault('refused', obstacle.message, obstacle);
 }
 
-/** What DVSA knows of a registration, or null if it knows nothing. */
+/** What DVSA knows of a registration or of its likely typo, or else null. */
 export const lookUpPlate =
   registration =>
   async (dispatch, getState, { http }) => {
@@ -132,8 +135,9 @@ export const lookUpPlate =
     try {
       return await garageRequests.lookUp(http, registration);
     } catch (fault) {
-      if (fault.code === 'unknown-registration') return null;
-      throw fault;
+      if (fault.code !== 'unknown-registration') throw fault;
+      const likelier = mendRegistration(registration);
+      return likelier === registration ? null : dispatch(lookUpPlate(likelier));
     }
   };
 

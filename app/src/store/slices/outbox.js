@@ -56,6 +56,11 @@ export const submitWrite =
   (dispatch, getState, { courier }) =>
     courier.submit(write);
 
+export const sendWaitingWrites =
+  () =>
+  (dispatch, getState, { courier }) =>
+    courier.retryNow();
+
 export const resendRefused =
   id =>
   (dispatch, getState, { courier }) => {
