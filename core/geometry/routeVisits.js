@@ -30,6 +30,17 @@ export function routeVisits(index, route) {
     .sort((a, b) => a.enterS - b.enterS);
 }
 
+/** Whether a route crosses zones' edges over `most` times. It stops counting there. */
+export function crossesMoreThan(index, route, most) {
+  let count = 0;
+  for (const { boundary } of index.areas) {
+    for (let i = 1; i < route.length && count <= most; i++) {
+      count += boundary.crossings(route[i - 1], route[i]).length;
+    }
+  }
+  return count > most;
+}
+
 // A place on a route is a point's number plus a share of the way to the next.
 function stretchesInside(boundary, route) {
   const cuts = [0];

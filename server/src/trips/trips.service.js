@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { decodeRoute } from '@zoneahead/core/geometry/routeLine';
+import { crossesMoreThan } from '@zoneahead/core/geometry/routeVisits';
 import { quoteTrip } from '@zoneahead/core/trips/quoteTrip';
 import {
   isOpen,
@@ -14,7 +16,7 @@ import { ZonesService } from '../zones/zones.service.js';
 import { insertTrip, listTrips, lockTrip, updateTrip } from './trips.sql.js';
 
 const PAGE_SIZE = 15;
-const MOST_VISITS = 500;
+const MOST_CROSSINGS = 1000;
 
 /** An upcoming trip is priced afresh whenever it is read or changed. */
 @Injectable()
@@ -25,11 +27,13 @@ export class TripsService {
   }
 
   async save(userId, details) {
-    const trip = await this.quote({ ...details, userId, status: 'planned' });
-    if (trip.visits.length > MOST_VISITS) {
-      const message = `A route may enter zones at most ${MOST_VISITS} times.`;
+    const { index } = await this.zones.current();
+    const route = decodeRoute(details.routePolyline);
+    if (crossesMoreThan(index, route, MOST_CROSSINGS)) {
+      const message = `A route may cross zones' edges at most ${MOST_CROSSINGS} times.`;
       throw Refusal.ofField(400, 'invalid', 'routePolyline', message);
     }
+    const trip = await this.quote({ ...details, userId, status: 'planned' });
     const saved = await insertTrip(this.database, trip);
     if (!saved) {
       throw new Refusal(409, 'trip-exists', 'This trip is already saved.');
