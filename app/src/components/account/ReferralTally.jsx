@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { formatCount } from '@zoneahead/core/format/amounts';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import ActionButton from '../common/ActionButton';
 import GhostCards from '../common/GhostCards';
 import IconTile from '../common/IconTile';
@@ -14,7 +15,7 @@ const Count = ({ icon, tone, count, label }) => (
     role="group"
     aria-label={`${label}: ${count}`}
     tone={tone}
-    style={styles.count}
+    style={!useIsCramped() && styles.count}
   >
     <Row>
       <IconTile icon={icon} tone={tone} />
@@ -25,6 +26,7 @@ const Count = ({ icon, tone, count, label }) => (
 );
 
 export default function ReferralTally({ data, fault, retry }) {
+  const isCramped = useIsCramped();
   if (fault) {
     const isOffline = fault.kind === 'offline';
     return (
@@ -40,7 +42,7 @@ export default function ReferralTally({ data, fault, retry }) {
   }
   if (!data) return <GhostCards count={1} label="Counting your referrals" />;
   return (
-    <Row style={styles.counts}>
+    <Row style={[styles.counts, isCramped && styles.stacked]}>
       <Count
         icon="account-check"
         tone="good"
@@ -58,5 +60,6 @@ export default function ReferralTally({ data, fault, retry }) {
 
 const styles = StyleSheet.create({
   counts: { alignItems: 'stretch' },
+  stacked: { flexDirection: 'column' },
   count: { flex: 1 },
 });

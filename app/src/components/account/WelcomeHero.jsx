@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useIsTallScreen } from '../../hooks/useIsTallScreen';
 import { usePalette } from '../../hooks/usePalette';
 import BrandMark from '../common/BrandMark';
@@ -12,6 +13,7 @@ import RoadToZone from './RoadToZone';
 export default function WelcomeHero() {
   const { onHero, onHeroMuted } = usePalette();
   const isTall = useIsTallScreen();
+  const isCramped = useIsCramped();
   return (
     <NavyHero style={styles.hero}>
       <Row gap={null} style={styles.wordmark}>
@@ -35,7 +37,7 @@ export default function WelcomeHero() {
           </Words>
         )}
       </Column>
-      <RoadToZone />
+      {!isCramped && <RoadToZone />}
     </NavyHero>
   );
 }

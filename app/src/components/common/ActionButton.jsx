@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, size, space } from '../../config/tokens';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -28,6 +29,7 @@ export default function ActionButton({
   ...rest
 }) {
   const [backgroundColor, color] = LOOKS[look](usePalette());
+  const isCramped = useIsCramped();
   const isSmall = scale === 'small';
   return (
     <Tappable
@@ -38,7 +40,7 @@ export default function ActionButton({
       {...rest}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isBusy && (
+      {icon && !isBusy && !isCramped && (
         <Glyph name={icon} size={isSmall ? 18 : 22} color={color} />
       )}
       <Words

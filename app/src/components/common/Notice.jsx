@@ -43,7 +43,11 @@ export default function Notice({
           </Words>
         ) : null}
         {message ? <Words color={onSoft}>{message}</Words> : null}
-        {children}
+        {children ? (
+          <Column gap="xs" style={styles.actions}>
+            {children}
+          </Column>
+        ) : null}
       </Column>
     </View>
   );
@@ -57,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     borderLeftWidth: 4,
   },
+  actions: { marginTop: space.xs },
   stacked: { flexDirection: 'column' },
 });

@@ -51,7 +51,11 @@ export default function Prompt({
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radius.xl, maxHeight: '90%' },
+  dialog: {
+    borderRadius: radius.xl,
+    maxHeight: '90%',
+    marginHorizontal: space.lg,
+  },
   content: {
     gap: space.lg,
     paddingHorizontal: space.xxl,

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxl,
     paddingHorizontal: space.lg,
   },
-  message: { maxWidth: 320, marginBottom: space.sm },
+  message: { width: '100%', maxWidth: 320, marginBottom: space.sm },
 });

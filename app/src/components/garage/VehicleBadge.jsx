@@ -26,7 +26,7 @@ export default function VehicleBadge({ vehicle }) {
   return (
     <NavyHero style={styles.card}>
       <Row spread>
-        <NumberPlate registration={vehicle.registration} size={26} />
+        <NumberPlate registration={vehicle.registration} size={24} />
         <Glyph
           name={CATEGORY_ICONS[vehicle.category]}
           size={44}

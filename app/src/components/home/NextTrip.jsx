@@ -59,17 +59,19 @@ function SavedTripRow({ saved }) {
   );
 }
 
-export default function NextTrip() {
+/** The next saved trip or, when it `invites`, the way to plan one. */
+export default function NextTrip({ invites }) {
   const navigation = useNavigation();
   const [next] = useSavedTrips().upcoming;
-  return next ? (
-    <SavedTripRow saved={next} />
-  ) : (
-    <TripRow
-      title="Going somewhere?"
-      detail="See the charges before you set off"
-      onPress={() => navigation.navigate('Plan')}
-    />
+  if (next) return <SavedTripRow saved={next} />;
+  return (
+    invites && (
+      <TripRow
+        title="Going somewhere?"
+        detail="See the charges before you set off"
+        onPress={() => navigation.navigate('Plan')}
+      />
+    )
   );
 }
 

@@ -30,5 +30,5 @@ const useSheet = themedSheet(palette => ({
     borderTopWidth: 1,
     borderTopColor: palette.card,
   },
-  deaf: { pointerEvents: 'box-only' },
+  deaf: { pointerEvents: 'box-only', userSelect: 'none' },
 }));

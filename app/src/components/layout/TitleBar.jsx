@@ -40,5 +40,5 @@ export default function TitleBar({ title, trailing }) {
 const styles = StyleSheet.create({
   bar: { minHeight: 64, paddingHorizontal: space.lg, paddingTop: space.sm },
   withBack: { minHeight: 56, paddingHorizontal: space.sm, paddingTop: 0 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

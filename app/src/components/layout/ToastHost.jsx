@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radius, shadow, size, space } from '../../config/tokens';
 import { useBannerHeight } from '../../hooks/useDriveAlerts';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import { hideToast } from '../../utils/toasts';
 import ActionButton from '../common/ActionButton';
@@ -15,14 +16,15 @@ import Row from './Row';
 function ToastCard({ message, icon, onRetry }) {
   const styles = useSheet();
   const { page } = usePalette();
+  const isCramped = useIsCramped();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
-    <Row role="status" style={styles.card}>
-      <Glyph name={icon} color={page} />
-      <Column fill>
+    <Row role="status" style={[styles.card, isCramped && styles.stacked]}>
+      {!isCramped && <Glyph name={icon} color={page} />}
+      <Column fill={!isCramped}>
         <Words kind="strong" color={page}>
           {message}
         </Words>
@@ -64,5 +66,10 @@ const useSheet = themedSheet(palette => ({
     borderRadius: radius.lg,
     backgroundColor: palette.text,
     ...shadow.raised,
+  },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    padding: space.lg,
   },
 }));

@@ -9,6 +9,7 @@ import Words from '../../components/common/Words';
 import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import Row from '../../components/layout/Row';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useProfile } from '../../hooks/useProfile';
 
 const OPTIONS = [60, 30, 21, 14, 7, 3, 1, 0].map(days => ({
@@ -33,6 +34,7 @@ const DEADLINES = [
 
 export default function ReminderSettings() {
   const { profile, change } = useProfile();
+  const isCramped = useIsCramped();
   return (
     <Page title="Reminders">
       <NotificationsOff message="These reminders can't reach you until you turn them on." />
@@ -43,7 +45,7 @@ export default function ReminderSettings() {
       {DEADLINES.map(({ setting, icon, title, advice }) => (
         <Panel key={setting}>
           <Row>
-            <IconTile icon={icon} />
+            {!isCramped && <IconTile icon={icon} />}
             <Column fill gap={null}>
               <Words kind="title" role="heading" aria-level={2}>
                 {title}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import ActionButton from '../../components/common/ActionButton';
 import Prompt from '../../components/common/Prompt';
+import RoundButton from '../../components/common/RoundButton';
 import SyncNotices from '../../components/common/SyncNotices';
 import DeadlinePanels from '../../components/garage/DeadlinePanels';
 import MotHistory from '../../components/garage/MotHistory';
@@ -11,6 +12,7 @@ import VehicleGone from '../../components/garage/VehicleGone';
 import VehicleNotices from '../../components/garage/VehicleNotices';
 import VehicleZones from '../../components/garage/VehicleZones';
 import Page from '../../components/layout/Page';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useVehicleEdits } from '../../hooks/useVehicleTasks';
 
@@ -19,6 +21,7 @@ export default function VehicleDetail({ navigation, route }) {
   const vehicle = useVehicle(vehicleId);
   const { discard } = useVehicleEdits(vehicle);
   const [isDeleting, setIsDeleting] = useState(false);
+  const isCramped = useIsCramped();
   // A page that is sliding away after Delete has nothing to explain.
   if (!vehicle) return isDeleting ? <Page title="Vehicle" /> : <VehicleGone />;
 
@@ -28,13 +31,17 @@ export default function VehicleDetail({ navigation, route }) {
       key={vehicleId}
       title={vehicleName(vehicle)}
       trailing={
-        <ActionButton
-          label="Edit"
-          icon="pencil"
-          look="plain"
-          scale="small"
-          onPress={edit}
-        />
+        isCramped ? (
+          <RoundButton label="Edit" icon="pencil" onPress={edit} />
+        ) : (
+          <ActionButton
+            label="Edit"
+            icon="pencil"
+            look="plain"
+            scale="small"
+            onPress={edit}
+          />
+        )
       }
     >
       <SyncNotices />

@@ -45,7 +45,7 @@ export default function Dashboard() {
             <Column gap="sm" style={styles.underHero}>
               <SyncNotices />
               <DuesSection />
-              <NextTrip />
+              <NextTrip invites={cards.length > 0} />
               {cards.length > 0 && (
                 <Words
                   kind="title"
