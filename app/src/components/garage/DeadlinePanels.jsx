@@ -79,6 +79,11 @@ function InsurancePanel({ vehicle, deadline, today }) {
   const renewal = yearRenewal(deadline, today);
   return (
     <DeadlinePanel deadline={deadline}>
+      <DateField
+        label="Insurance expiry"
+        value={vehicle.insuranceExpiry}
+        onChange={setExpiry}
+      />
       {renewal && (
         <ActionButton
           label={`I've renewed to ${formatDate(renewal)}`}
@@ -87,11 +92,6 @@ function InsurancePanel({ vehicle, deadline, today }) {
           onPress={() => setExpiry(renewal)}
         />
       )}
-      <DateField
-        label="Insurance expiry"
-        value={vehicle.insuranceExpiry}
-        onChange={setExpiry}
-      />
     </DeadlinePanel>
   );
 }
