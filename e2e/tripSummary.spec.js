@@ -151,8 +151,9 @@ test("parking and zone details answer for the trip's vehicle and arrival", async
   await expect(banned.first()).toBeVisible();
 });
 
-test('a van pays in Bath and Bristol, and a car only in Bristol', async ({
+test('a van pays in Bath and Bristol, and a car only in Bristol, even offline', async ({
   page,
+  phone,
   driver,
 }) => {
   await openPlan({ page, driver }, OLD_VAN, EURO_5_DIESEL);
@@ -167,6 +168,7 @@ test('a van pays in Bath and Bristol, and a car only in Bristol', async ({
   await expect(total(page)).toHaveText('£18');
   await inspectScreen(page, 'trip-van');
 
+  await phone.setOnline(false);
   await chooseVehicle('Passat');
   await expect(total(page)).toHaveText('£9');
   await expect(zoneStep(page, 'Bath')).toContainText('Does not apply');

@@ -2,7 +2,8 @@ import { CLEAN_PETROL, OLD_DIESEL, OLD_VAN } from '../dev/samples/vehicles.js';
 import { createAdminClient } from '../server/src/zones/import/adminClient.js';
 import { expect, test } from './support/fixtures.js';
 import { inspectScreen } from './support/inspectScreen.js';
-import { button, signIn } from './support/steps.js';
+import { button, openTab, signIn } from './support/steps.js';
+import { priceTrip } from './support/tripSteps.js';
 import { addVehicle } from './support/vehicles.js';
 
 const EURO_5_DIESEL = { ...OLD_DIESEL, euroStandard: 5 };
@@ -169,6 +170,14 @@ test("the editor's new zone reaches the phone, as not covered until it has a bou
     const sheet = await openZone(page, 'Harbour Night Zone');
     await expect(sheet).toContainText("we can't warn you about it");
     await inspectScreen(page, 'zone-not-covered');
+
+    await page.reload();
+    await openTab(page, 'Plan');
+    await priceTrip(page, 'Warrington', 'Liverpool');
+    await expect(
+      page.getByText('Watch for signs: Harbour Night Zone'),
+    ).toBeVisible();
+    await inspectScreen(page, 'trip-uncovered');
   } finally {
     await admin.upload({
       version,

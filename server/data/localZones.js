@@ -30,7 +30,8 @@ export const LOCAL_ZONES = [
     penaltyPence: 6000,
     paymentUrl: OXFORD_PAGE,
     checkerUrl: OXFORD_PAGE,
-    notes: 'A few streets in the very centre of Oxford.',
+    notes:
+      "A few streets in the very centre of Oxford. The city also has traffic filters that fine cars without a permit. We can't warn you of those, so watch for their signs.",
     restrictions: [
       'Every petrol, diesel and hybrid vehicle pays.',
       'The price is higher below petrol Euro 4 or diesel Euro 6.',

@@ -14,8 +14,8 @@ import { useTask } from './useTask';
 
 const TYPING_PAUSE_MS = 180;
 
-/** Matches for `typed`, asked for at each pause in typing. */
-export function usePlaceSearch(typed) {
+/** Matches for `typed` at each pause, favouring those `around` a place or the driver. */
+export function usePlaceSearch(typed, around) {
   const text = typed.trim();
   const [asked, setAsked] = useState(text);
   useEffect(() => {
@@ -23,7 +23,8 @@ export function usePlaceSearch(typed) {
     return () => clearTimeout(timer);
   }, [text]);
 
-  const near = useRemote(locateRoughly).data ?? null;
+  const here = useRemote(locateRoughly, around ? null : {}).data ?? null;
+  const near = around ? { lat: around.lat, lng: around.lng } : here;
   const { data, fault, isLoading, retry } = useRemote(
     searchPlaces,
     asked.length >= SHORTEST_SEARCH ? { text: asked, near } : null,

@@ -21,10 +21,10 @@ export default function PlaceSearch(props) {
   );
 }
 
-function Finder({ title, vehicle, time, onPick, onPickHere, onClose }) {
+function Finder({ title, around, vehicle, time, onPick, onPickHere, onClose }) {
   const [text, setText] = useState('');
   const [isOnMap, setIsOnMap] = useState(false);
-  const search = usePlaceSearch(text);
+  const search = usePlaceSearch(text, around);
   const { remember } = useRecentPlaces();
   const openMap = () => setIsOnMap(true);
   const goBack = isOnMap ? () => setIsOnMap(false) : onClose;

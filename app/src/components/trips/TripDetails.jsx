@@ -11,6 +11,7 @@ import DepartureAdvice from './DepartureAdvice';
 import TripBill from './TripBill';
 import TripMap from './TripMap';
 import TripOverview from './TripOverview';
+import UncoveredZones from './UncoveredZones';
 import ZoneTimeline from './ZoneTimeline';
 
 /**
@@ -49,6 +50,7 @@ export default function TripDetails({
           ))}
         <TripOverview {...{ trip, vehicle, isChanging, onChange }} />
         {routeOptions}
+        {isOpen(trip) && <UncoveredZones trip={trip} vehicle={vehicle} />}
         {trip.status === 'planned' && (
           <DepartureAdvice
             trip={trip}

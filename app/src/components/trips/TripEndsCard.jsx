@@ -86,6 +86,9 @@ export default function TripEndsCard({ form }) {
       {asking && (
         <PlaceSearch
           title={ENDS[asking].question}
+          around={
+            asking === 'destination' && !values.origin?.isHere && values.origin
+          }
           vehicle={form.vehicle}
           time={form.departAt}
           onPick={answer}

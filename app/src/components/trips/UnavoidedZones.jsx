@@ -29,11 +29,12 @@ export default function UnavoidedZones({ trip, isChecked, isBusy, onRetry }) {
   const unavoided = unavoidedZones(trip);
   const message = explain(unavoided, isChecked, useZones().zoneById);
   const actions = [
-    !isChecked && {
-      label: 'Find a way round',
-      isBusy,
-      onPress: () => onRetry(),
-    },
+    !isChecked &&
+      unavoided.between.length > 0 && {
+        label: 'Find a way round',
+        isBusy,
+        onPress: () => onRetry(),
+      },
     unavoided.atEnd.some(id => trip.prohibited.includes(id)) && {
       label: 'Find parking outside',
       icon: 'parking',

@@ -20,6 +20,15 @@ function usePlannedTrip({ id, vehicleId }, route) {
   return useQuotedTrip(trip);
 }
 
+/** With no signal, the routes already found are priced on the phone. */
+const onSameRoutes = ({ id, direct, avoiding }, { departAt, vehicleId }) => ({
+  id,
+  vehicleId,
+  direct: { ...direct, departAt },
+  avoiding: avoiding && { ...avoiding, departAt },
+  isAvoidanceChecked: false,
+});
+
 export default function FreshPlan({ plan }) {
   const navigation = useNavigation();
   const { save } = useTripWrites();
@@ -34,7 +43,14 @@ export default function FreshPlan({ plan }) {
   const planning = useTripPlanning(next =>
     navigation.setParams({ plan: next }),
   );
-  const planAgain = changes => planning.run({ ...trip, ...changes });
+
+  async function planAgain(changes) {
+    const changed = { ...trip, ...changes };
+    const { fault } = await planning.run(changed);
+    if (fault?.isNetwork && navigation.isFocused()) {
+      navigation.setParams({ plan: onSameRoutes(plan, changed) });
+    }
+  }
 
   return (
     <Page
