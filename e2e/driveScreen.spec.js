@@ -7,6 +7,7 @@ import {
   startDriving,
   travel,
   tuesdayAt,
+  zonesHere,
 } from './support/driving.js';
 import { expect, test } from './support/fixtures.js';
 import { inspectScreen } from './support/inspectScreen.js';
@@ -55,6 +56,21 @@ test('on a small phone the car stays in view under three zones, and the summary 
   await summary.getByRole('button', { name: 'Vehicle:' }).click();
   await page.getByRole('radio', { name: 'Fiesta' }).click();
   await expect(summary.getByText('£18 to pay', { exact: true })).toBeVisible();
+});
+
+test('a sheet makes room for a warning', async ({ page, phone, driver }) => {
+  await startDriving(
+    { page, phone, driver },
+    { vehicle: CLEAN_PETROL, from: centre.at(1200) },
+  );
+  await button(page, 'Dismiss alert').click();
+  await zonesHere(page).click();
+  await travel(page, centre.drive(1200, 400));
+  await expect(banner(page)).toContainText('£18');
+  await inspectScreen(page, 'drive-over-sheet');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(banner(page)).toBeVisible();
 });
 
 test('with its sign-in expired a drive still warns, and can be ended', async ({

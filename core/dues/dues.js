@@ -40,6 +40,7 @@ export function dueFor({ day, at, doubt }, zone, vehicle) {
     doubt,
     status: 'open',
     isWaived: false,
+    isPastDeadline: false,
     gainedAutoPay: false,
     bill,
   };
@@ -62,8 +63,9 @@ export const isOverdue = (due, now) => needsPaying(due) && now > due.bill.payBy;
  * waived, and so can come back. Auto Pay never covers a day before it was set
  * up, and a day that was settled at its deadline stays so.
  */
-export function repriced(due, zone, vehicle, now) {
-  const isOver = now > due.bill.payBy && !needsPaying(due);
+export function repriced(stored, zone, vehicle, isPastDeadline) {
+  const due = { ...stored, isPastDeadline };
+  const isOver = isPastDeadline && !needsPaying(due);
   if (due.status !== 'open' || isOver || !zone || !vehicle) return due;
   const hasAutoPay = Boolean(vehicle.autoPay && zone.takesAutoPay);
   const autoPay = hasAutoPay && due.hadAutoPay;

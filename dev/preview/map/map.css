@@ -4,6 +4,11 @@
   isolation: isolate;
   border-radius: inherit;
 }
+/* Without a GPU, Chromium leaves a hole in the map opposite any opaque box that
+   lies over it. A filter makes it draw the canvas whole. */
+.sample-map canvas {
+  filter: blur(0);
+}
 .sample-map-pin {
   display: flex;
   padding: 0;

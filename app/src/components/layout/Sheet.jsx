@@ -8,6 +8,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../config/tokens';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useBannerHeight } from '../../hooks/useDriveAlerts';
 import { themedSheet } from '../../hooks/usePalette';
 import RoundButton from '../common/RoundButton';
 import Words from '../common/Words';
@@ -31,6 +32,7 @@ const Handle = () => <View style={useSheet().handle} />;
 export default function Sheet({ title, leading, onClose, children }) {
   const styles = useSheet();
   const insets = useSafeAreaInsets();
+  const head = Math.max(space.huge, useBannerHeight() + space.sm);
   const sheet = useRef(null);
   const [hasRisen, setHasRisen] = useState(false);
   const close = hasRisen ? () => sheet.current.close() : onClose;
@@ -52,7 +54,7 @@ export default function Sheet({ title, leading, onClose, children }) {
           accessibilityLabel={null}
           enablePanDownToClose
           keyboardBlurBehavior="restore"
-          topInset={insets.top + space.huge}
+          topInset={insets.top + head}
           backdropComponent={Backdrop}
           backgroundComponent={Ground}
           handleComponent={Handle}

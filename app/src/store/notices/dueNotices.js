@@ -3,8 +3,10 @@ import { remindersFor } from '@zoneahead/core/dues/dueReminders';
 import { needsPaying } from '@zoneahead/core/dues/dues';
 import { selectDues } from '../slices/dues';
 
+const canBePaid = due => needsPaying(due) && !due.isPastDeadline;
+
 export const selectDueNotices = createSelector(selectDues, dues =>
-  remindersFor(dues.filter(needsPaying)).map(reminder => ({
+  remindersFor(dues.filter(canBePaid)).map(reminder => ({
     ...reminder,
     id: `due/${reminder.id}`,
     link: 'zoneahead://to-pay',

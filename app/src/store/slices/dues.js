@@ -1,4 +1,5 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import {
   FORGOTTEN_AFTER_MS,
   lastActiveAt,
@@ -96,6 +97,12 @@ const slice = createSlice({
 
 export const { dueMarked } = slice.actions;
 
+/** Gives back the same due when nothing about it has changed. */
+const repricedOnce = weakMapMemoize((due, ...facts) => {
+  const revised = repriced(due, ...facts);
+  return JSON.stringify(revised) === JSON.stringify(due) ? due : revised;
+});
+
 /**
  * Brings the list up to date with the garage, the prices and the calendar. The
  * result is stored, since a vehicle or a zone can later be deleted.
@@ -114,9 +121,9 @@ export const reviseDues =
         : ownedBy({ ...stored, earlier: null }, selectChosenVehicle(state));
       const zone = selectZones(state).find(({ id }) => id === due.zoneId);
       const vehicle = selectVehicle(state, due.vehicleId);
-      revised[due.id] = repriced(due, zone, vehicle, now);
+      revised[due.id] = repricedOnce(due, zone, vehicle, now > due.bill.payBy);
     }
-    if (JSON.stringify(revised) !== JSON.stringify(state.dues)) {
+    if (!shallowEqual(revised, state.dues)) {
       dispatch(slice.actions.duesRevised(revised));
     }
   };
