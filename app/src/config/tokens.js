@@ -51,3 +51,6 @@ export const motion = {
   press: { tension: 300, friction: 20 },
   slide: { tension: 50, friction: 10 },
 };
+
+// Drive mode's text is large already, and must leave the road in view.
+export const DRIVE_TEXT_GROWTH = 1.3;

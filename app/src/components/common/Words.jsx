@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { Text } from 'react-native-paper';
 import { typeScale } from '../../config/tokens';
 import { usePalette } from '../../hooks/usePalette';
+import { GrowthLimit } from './GrowthLimit';
 
 // As in the phones' own apps: small text doubles, and headings grow less.
 const mostGrowth = ({ fontSize }) => Math.min(2, 0.45 + 22 / fontSize);
@@ -15,9 +17,10 @@ export default function Words({
   ...rest
 }) {
   const palette = usePalette();
+  const limit = useContext(GrowthLimit);
   return (
     <Text
-      maxFontSizeMultiplier={mostGrowth(typeScale[kind])}
+      maxFontSizeMultiplier={Math.min(limit, mostGrowth(typeScale[kind]))}
       style={[
         typeScale[kind],
         { color: color ?? (muted ? palette.muted : palette.text) },

@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, shadow, size, space } from '../../config/tokens';
+import {
+  DRIVE_TEXT_GROWTH,
+  radius,
+  shadow,
+  size,
+  space,
+} from '../../config/tokens';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
+import { GrowthLimit } from '../common/GrowthLimit';
 import RoundButton from '../common/RoundButton';
 import Words from '../common/Words';
 import ZoneRoundel from '../common/ZoneRoundel';
@@ -9,15 +16,12 @@ import Column from '../layout/Column';
 import Row from '../layout/Row';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
 
-// The banner is large already, and must leave the road on the map in view.
-const TEXT_GROWTH = { maxFontSizeMultiplier: 1.3 };
-
 const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 function LeadAlert({ alert, onDismiss }) {
   const { tone, icon } = OUTCOME_LOOKS[alert.outcome];
   const { solid, onSolid } = usePalette()[tone];
-  const text = { color: onSolid, ...TEXT_GROWTH };
+  const text = { color: onSolid };
   const isShort = alert.lead.length + alert.cost.length <= 13;
   const leadKind = isShort ? 'figure' : 'display';
   return (
@@ -69,7 +73,7 @@ function LeadAlert({ alert, onDismiss }) {
 
 function OtherAlert({ alert, isAlike }) {
   const { soft, onSoft } = usePalette()[OUTCOME_LOOKS[alert.outcome].tone];
-  const text = { color: onSoft, ...TEXT_GROWTH };
+  const text = { color: onSoft };
   return (
     <Row gap="sm" style={[styles.other, { backgroundColor: soft }]}>
       <ZoneRoundel type={alert.zone.type} size={36} />
@@ -97,14 +101,16 @@ function OtherAlert({ alert, isAlike }) {
 export default function AlertBanner({ alerts: [first, ...others], onDismiss }) {
   return (
     <View role="alert" aria-label="Zone alert" style={styles.banner}>
-      <LeadAlert alert={first} onDismiss={onDismiss} />
-      {others.map(alert => (
-        <OtherAlert
-          key={alert.zone.id}
-          alert={alert}
-          isAlike={alert.lead === first.lead}
-        />
-      ))}
+      <GrowthLimit value={DRIVE_TEXT_GROWTH}>
+        <LeadAlert alert={first} onDismiss={onDismiss} />
+        {others.map(alert => (
+          <OtherAlert
+            key={alert.zone.id}
+            alert={alert}
+            isAlike={alert.lead === first.lead}
+          />
+        ))}
+      </GrowthLimit>
     </View>
   );
 }

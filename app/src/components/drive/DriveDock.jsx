@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, shadow, space } from '../../config/tokens';
 import { useDrive } from '../../hooks/useDrive';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { themedSheet } from '../../hooks/usePalette';
 import ActionButton from '../common/ActionButton';
 import Row from '../layout/Row';
@@ -12,6 +13,7 @@ import ZonesHere from './ZonesHere';
 export default function DriveDock({ isCompact, onStart, onLayout }) {
   const styles = useSheet();
   const { isDriving, vehicle, trip, end } = useDrive();
+  const hasRoomForVehicle = !(useIsCramped() && isCompact);
   const action = isDriving
     ? { label: 'End drive', icon: 'stop', look: 'tonal', onPress: end }
     : { label: 'Start drive', icon: 'navigation-variant', onPress: onStart };
@@ -26,7 +28,7 @@ export default function DriveDock({ isCompact, onStart, onLayout }) {
         <ZonesHere vehicle={vehicle} />
       </View>
       <Row wrap gap="sm" style={[styles.actions, isCompact && styles.alone]}>
-        <VehicleButton />
+        {hasRoomForVehicle && <VehicleButton />}
         <ActionButton scale="drive" style={styles.main} {...action} />
       </Row>
     </View>

@@ -21,6 +21,7 @@ export default function DriveHealth({ destination, onlyTrouble }) {
   if (onlyTrouble && !advice) return null;
   const { solid, onSolid } = palette[tone];
   const detail = advice ?? (destination && `To ${destination}`);
+  const offersSettings = health === 'location';
   return (
     <Row
       role="status"
@@ -28,18 +29,24 @@ export default function DriveHealth({ destination, onlyTrouble }) {
       gap="sm"
       style={[styles.strip, { backgroundColor: solid }]}
     >
-      <Glyph name={icon} size={advice ? 28 : 20} color={onSolid} />
+      {!offersSettings && (
+        <Glyph name={icon} size={advice ? 28 : 20} color={onSolid} />
+      )}
       <Column fill gap={null}>
         <Words kind={advice ? 'largeTitle' : 'title'} color={onSolid}>
           {title}
         </Words>
         {detail && (
-          <Words kind="detail" color={onSolid} numberOfLines={2}>
+          <Words
+            kind="detail"
+            color={onSolid}
+            numberOfLines={advice ? undefined : 2}
+          >
             {detail}
           </Words>
         )}
       </Column>
-      {health === 'location' && (
+      {offersSettings && (
         <ActionButton
           label="Settings"
           look="tonal"

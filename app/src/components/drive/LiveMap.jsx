@@ -1,10 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space } from '../../config/tokens';
+import { DRIVE_TEXT_GROWTH, size, space } from '../../config/tokens';
 import { useDrive } from '../../hooks/useDrive';
 import { useBannerHeight } from '../../hooks/useDriveAlerts';
 import { useFollowCamera } from '../../hooks/useFollowCamera';
+import { GrowthLimit } from '../common/GrowthLimit';
 import RoundButton from '../common/RoundButton';
 import Column from '../layout/Column';
 import MapKey from '../map/MapKey';
@@ -48,42 +49,44 @@ export default function LiveMap({ onStart }) {
         routePolyline={trip?.routePolyline}
         padding={padding}
       />
-      <View style={[styles.floating, { top: top + space.md }]}>
-        {!bannerHeight && <MapKey />}
-      </View>
-      <Column style={[styles.floating, styles.foot]}>
-        <Column gap="sm" style={styles.buttons}>
-          {!camera.isFollowing && (
-            <RoundButton
-              floating
-              icon="crosshairs-gps"
-              label="Recentre"
-              onPress={recentre}
-            />
-          )}
-          {!isCramped && (
-            <>
+      <GrowthLimit value={DRIVE_TEXT_GROWTH}>
+        <View style={[styles.floating, { top: top + space.md }]}>
+          {!bannerHeight && <MapKey />}
+        </View>
+        <Column style={[styles.floating, styles.foot]}>
+          <Column gap="sm" style={styles.buttons}>
+            {!camera.isFollowing && (
               <RoundButton
                 floating
-                icon="plus"
-                label="Zoom in"
-                onPress={() => camera.zoomBy(1)}
+                icon="crosshairs-gps"
+                label="Recentre"
+                onPress={recentre}
               />
-              <RoundButton
-                floating
-                icon="minus"
-                label="Zoom out"
-                onPress={() => camera.zoomBy(-1)}
-              />
-            </>
-          )}
+            )}
+            {!isCramped && (
+              <>
+                <RoundButton
+                  floating
+                  icon="plus"
+                  label="Zoom in"
+                  onPress={() => camera.zoomBy(1)}
+                />
+                <RoundButton
+                  floating
+                  icon="minus"
+                  label="Zoom out"
+                  onPress={() => camera.zoomBy(-1)}
+                />
+              </>
+            )}
+          </Column>
+          <DriveDock
+            isCompact={isCramped}
+            onStart={onStart}
+            onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
+          />
         </Column>
-        <DriveDock
-          isCompact={isCramped}
-          onStart={onStart}
-          onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
-        />
-      </Column>
+      </GrowthLimit>
     </Column>
   );
 }
