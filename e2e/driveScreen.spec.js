@@ -67,6 +67,12 @@ test('a sheet makes room for a warning', async ({ page, phone, driver }) => {
   await zonesHere(page).click();
   await travel(page, centre.drive(1200, 400));
   await expect(banner(page)).toContainText('£18');
+  const lastRow = button(page, 'All UK zones');
+  await page.mouse.move(200, 700);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(lastRow).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass({ timeout: 20_000 });
   await inspectScreen(page, 'drive-over-sheet');
   await button(page, 'Close').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -48,6 +48,8 @@ export default function Sheet({ title, leading, onClose, children }) {
         style={StyleSheet.absoluteFill}
       >
         <BottomSheet
+          // An open sheet does not follow a new inset, and would lose its foot.
+          key={head}
           ref={sheet}
           accessible={false}
           accessibilityRole="none"
