@@ -1,5 +1,6 @@
 // Prices are whole tenths of a penny a litre.
 import { HOUR_MS } from '../time/units.js';
+import { fuelOf } from '../vehicles/kinds.js';
 
 export const GRADES = ['E10', 'E5', 'B7'];
 export const FUEL_RADIUS_M = 5000;
@@ -14,11 +15,8 @@ export const mayBeOutOfDate = (pricedAt, now) => now - pricedAt > FRESH_FOR_MS;
 /** Often the cheapest for miles, but its pumps need a membership card. */
 export const isMembersOnly = ({ brand }) => brand === 'Costco';
 
-export function usualGrade(vehicle) {
-  const fuel =
-    vehicle?.fuelType === 'hybrid' ? vehicle.hybridFuel : vehicle?.fuelType;
-  return fuel === 'diesel' ? 'B7' : 'E10';
-}
+export const usualGrade = vehicle =>
+  fuelOf(vehicle) === 'diesel' ? 'B7' : 'E10';
 
 const byDistance = (a, b) => a.distanceM - b.distanceM;
 const byPrice = (a, b) => a.price - b.price || byDistance(a, b);

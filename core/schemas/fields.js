@@ -1,6 +1,7 @@
 // Field rules that several forms and endpoints share.
 import { array, number, StringSchema } from 'yup';
 import { isCalendarDate } from '../time/calendar.js';
+import { EURO_LEVELS } from '../vehicles/kinds.js';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -59,6 +60,9 @@ export function numberField(min, max) {
 
 export const wholeNumberField = (min, max) =>
   numberField(min, max).integer('Enter a whole number');
+
+export const euroLevelField = () =>
+  wholeNumberField(1, Math.max(...EURO_LEVELS)).nullable();
 
 /** An overlong list is refused by its length, without checking every item. */
 export const listField = (item, most) =>

@@ -1,11 +1,11 @@
 import { boolean, object, string } from 'yup';
-import { CATEGORIES, FUEL_TYPES } from '../vehicles/kinds.js';
+import { CATEGORIES, ENGINES, FUEL_TYPES } from '../vehicles/kinds.js';
 import {
   dateField,
+  euroLevelField,
   idField,
   listField,
   textField,
-  wholeNumberField,
 } from './fields.js';
 
 const MOST_EXEMPTIONS = 500;
@@ -41,7 +41,7 @@ export const ownerAnswerRules = object({
     .nullable()
     .transform(text => (text === '' ? null : text)),
   insuranceExpiry: motoringDate(),
-  euroStandard: wholeNumberField(1, 7).nullable(),
+  euroStandard: euroLevelField(),
   zoneCompliant: flag().nullable(),
   historicTaxClass: flag(),
 });
@@ -51,7 +51,7 @@ export const vehicleFormRules = ownerAnswerRules.shape({
   make: textField(60),
   model: textField(80),
   fuelType: choice(FUEL_TYPES, 'Choose the fuel'),
-  hybridFuel: choice(['petrol', 'diesel'], 'Choose the engine').notRequired(),
+  hybridFuel: choice(ENGINES, 'Choose the engine').notRequired(),
   firstUsedDate: motoringDate(),
   motExpiry: motoringDate(),
 });

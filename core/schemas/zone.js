@@ -5,6 +5,7 @@ import { CATEGORIES } from '../vehicles/kinds.js';
 import { ZONE_TYPE_NAMES } from '../zones/zoneDefaults.js';
 import {
   dateField,
+  euroLevelField,
   positionFields,
   textField,
   wholeNumberField,
@@ -54,7 +55,7 @@ const weekday = wholeNumberField(0, 7)
 
 const dates = listUpTo(400, dateField().required(NEEDED));
 
-const euroLevel = wholeNumberField(1, 7).nullable().defined(NEEDED);
+const euroLevel = euroLevelField().defined(NEEDED);
 const standard = record({ petrol: euroLevel, diesel: euroLevel });
 
 export const zoneRules = record({

@@ -1,10 +1,5 @@
 import { CATEGORIES, FUEL_TYPES } from '../vehicles/kinds.js';
-import {
-  dateField,
-  numberField,
-  textField,
-  wholeNumberField,
-} from './fields.js';
+import { dateField, euroLevelField, numberField, textField } from './fields.js';
 import { choice, flag, listUpTo, NEEDED, pence, record } from './zoneFields.js';
 
 const MOST_RULES = 100;
@@ -52,7 +47,7 @@ export const chargesRules = listUpTo(
     amountPence: pence().required(NEEDED),
     latePence: pence().nullable(),
     penaltyPence: pence().nullable(),
-    belowEuro: wholeNumberField(1, 7).nullable(),
+    belowEuro: euroLevelField(),
     note: textField(200).nullable(),
   })
     .test(

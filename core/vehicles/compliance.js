@@ -3,8 +3,7 @@ import {
   euroName,
   isAssuredByDate,
 } from './complianceStandards.js';
-
-const ENGINES = ['petrol', 'diesel'];
+import { categoryOf, ENGINES, fuelOf } from './kinds.js';
 
 // Dealers could register unsold Euro 5 diesel cars until this date.
 const LAST_EURO_5_SALES = '2016-09-01';
@@ -16,8 +15,6 @@ const verdict = (isCompliant, basis, reason) => ({
 });
 
 const unconfirmed = reason => verdict(null, 'unconfirmed', reason);
-
-export const categoryOf = vehicle => vehicle?.category ?? 'car';
 
 function judgeByDate(vehicle, engine, level) {
   const { category, firstUsedDate } = vehicle;
@@ -87,8 +84,7 @@ export function judgeCompliance(vehicle, standard) {
   const levels = standard ?? commonStandard(category);
   const judgeAs = engine =>
     judgeEngine({ ...vehicle, category }, engine, levels[engine]);
-  const fuel =
-    vehicle.fuelType === 'hybrid' ? vehicle.hybridFuel : vehicle.fuelType;
+  const fuel = fuelOf(vehicle);
   if (ENGINES.includes(fuel)) return judgeAs(fuel);
 
   const [asPetrol, asDiesel] = ENGINES.map(judgeAs);

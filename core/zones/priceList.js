@@ -1,7 +1,7 @@
 import { formatPence } from '../format/amounts.js';
 import { capitalise, listOf } from '../format/words.js';
-import { CATEGORIES } from '../vehicles/kinds.js';
-import { CATEGORY_PLURALS, chargesOn } from './tariff.js';
+import { CATEGORIES, CATEGORY_PLURALS } from '../vehicles/kinds.js';
+import { chargesOn } from './tariff.js';
 
 function describeTerms(zone, rules) {
   if (!rules.length) return { price: 'Free', condition: null };

@@ -1,16 +1,7 @@
 import { capitalise } from '../format/words.js';
 import { addYears } from '../time/calendar.js';
-import { categoryOf, judgeCompliance } from '../vehicles/compliance.js';
-
-export const CATEGORY_PLURALS = {
-  car: 'cars',
-  van: 'vans',
-  motorcycle: 'motorcycles',
-  taxi: 'taxis',
-  minibus: 'minibuses',
-  hgv: 'lorries',
-  bus: 'buses',
-};
+import { judgeCompliance } from '../vehicles/compliance.js';
+import { CATEGORY_PLURALS, categoryOf } from '../vehicles/kinds.js';
 
 const inForce = (rules, category, date) =>
   rules.filter(
