@@ -3,6 +3,9 @@ import { array, number, StringSchema } from 'yup';
 import { isCalendarDate } from '../time/calendar.js';
 import { EURO_LEVELS } from '../vehicles/kinds.js';
 
+/** The most that a PostgreSQL integer holds. */
+export const LARGEST_INTEGER = 2 ** 31 - 1;
+
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 

@@ -6,12 +6,20 @@ import { ZONE_TYPE_NAMES } from '../zones/zoneDefaults.js';
 import {
   dateField,
   euroLevelField,
+  LARGEST_INTEGER,
   positionFields,
   textField,
   wholeNumberField,
 } from './fields.js';
 import { chargesRules, discountsRules } from './zoneCharges.js';
-import { choice, flag, listUpTo, NEEDED, pence, record } from './zoneFields.js';
+import {
+  choice,
+  flag,
+  NEEDED,
+  pence,
+  record,
+  requiredList,
+} from './zoneFields.js';
 
 export const MOST_ZONES = 200;
 
@@ -53,7 +61,7 @@ const weekday = wholeNumberField(0, 7)
   .required(NEEDED)
   .transform(day => (day === 7 ? 0 : day));
 
-const dates = listUpTo(400, dateField().required(NEEDED));
+const dates = requiredList(dateField().required(NEEDED), 400);
 
 const euroLevel = euroLevelField().defined(NEEDED);
 const standard = record({ petrol: euroLevel, diesel: euroLevel });
@@ -73,17 +81,17 @@ export const zoneRules = record({
   isSample: flag(),
   boundaryCredit: textField(300).nullable(),
 
-  schedule: listUpTo(
-    28,
+  schedule: requiredList(
     record({
-      days: listUpTo(7, weekday).min(1, 'Give at least one day'),
+      days: requiredList(weekday, 7).min(1, 'Give at least one day'),
       ...hoursFields,
     }),
+    28,
   ).min(1, 'Give at least one window; 00:00 to 24:00 is all day'),
-  bankHolidayHours: listUpTo(4, record(hoursFields)).nullable(),
+  bankHolidayHours: requiredList(record(hoursFields), 4).nullable(),
   extraBankHolidays: dates,
   excludedDates: dates,
-  yearlyFreeDays: listUpTo(20, dayOfYear),
+  yearlyFreeDays: requiredList(dayOfYear, 20),
   hasChristmasBreak: flag(),
 
   prohibits: flag(),
@@ -106,21 +114,23 @@ export const zoneRules = record({
   checkerUrl: address,
 
   notes: textField(2000).ensure(),
-  restrictions: listUpTo(20, words(300)),
-  exemptions: listUpTo(20, words(300)),
+  restrictions: requiredList(words(300), 20),
+  exemptions: requiredList(words(300), 20),
   pricesAsOf: roughDate,
-  sources: listUpTo(
-    10,
+  sources: requiredList(
     record({ title: words(200), url: address, date: roughDate }),
+    10,
   ),
 });
 
+const version = wholeNumberField(0, LARGEST_INTEGER);
+
 /** The envelope. Each zone is checked once it is laid over the stored one. */
 export const zoneUploadRules = object({
-  version: wholeNumberField(0, 2 ** 31 - 1).required(
+  version: version.required(
     'Give the version of the table that you edited, from GET /admin/zones',
   ),
-  zones: listUpTo(MOST_ZONES, mixed()).required(
+  zones: requiredList(mixed(), MOST_ZONES).required(
     'Send { version, zones: [...] }',
   ),
   isImport: boolean().default(false),
@@ -128,6 +138,6 @@ export const zoneUploadRules = object({
 
 export const uploadedZoneRules = object({
   id: zoneId,
-  version: wholeNumberField(0, 2 ** 31 - 1).nullable(),
-  editedFields: listUpTo(100, words(40)).optional(),
+  version: version.nullable(),
+  editedFields: requiredList(words(40), 100).optional(),
 }).typeError('Give each zone as an object');

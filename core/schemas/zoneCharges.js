@@ -1,6 +1,13 @@
 import { CATEGORIES, FUEL_TYPES } from '../vehicles/kinds.js';
 import { dateField, euroLevelField, numberField, textField } from './fields.js';
-import { choice, flag, listUpTo, NEEDED, pence, record } from './zoneFields.js';
+import {
+  choice,
+  flag,
+  NEEDED,
+  pence,
+  record,
+  requiredList,
+} from './zoneFields.js';
 
 const MOST_RULES = 100;
 
@@ -40,8 +47,7 @@ function hasOnePriceAtATime(charges, { createError }) {
   );
 }
 
-export const chargesRules = listUpTo(
-  MOST_RULES,
+export const chargesRules = requiredList(
   datedRule({
     noncompliantOnly: flag().required(NEEDED),
     amountPence: pence().required(NEEDED),
@@ -60,15 +66,16 @@ export const chargesRules = listUpTo(
       'belowEuro needs noncompliantOnly',
       charge => !charge?.belowEuro || charge.noncompliantOnly === true,
     ),
+  MOST_RULES,
 )
   .min(1, 'Give at least one charge')
   .test('one-price-at-a-time', hasOnePriceAtATime);
 
-export const discountsRules = listUpTo(
-  MOST_RULES,
+export const discountsRules = requiredList(
   datedRule({
     fuelType: choice(FUEL_TYPES).lowercase().required(NEEDED),
     autoPayOnly: flag().required(NEEDED),
     percentOff: numberField(1, 100).required(NEEDED),
   }),
+  MOST_RULES,
 );

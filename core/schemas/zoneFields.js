@@ -10,7 +10,8 @@ export const record = fields =>
     .typeError('Give an object')
     .exact('Not a field: ${properties}');
 
-export const listUpTo = (most, item) => listField(item, most).required(NEEDED);
+export const requiredList = (item, most) =>
+  listField(item, most).required(NEEDED);
 
 export const choice = values =>
   textField(20).oneOf(values, `Use one of ${values.join(', ')}`);

@@ -1,7 +1,10 @@
 import { Bind, Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { object } from 'yup';
 import { feedbackRules } from '@zoneahead/core/schemas/feedback';
-import { wholeNumberField } from '@zoneahead/core/schemas/fields';
+import {
+  LARGEST_INTEGER,
+  wholeNumberField,
+} from '@zoneahead/core/schemas/fields';
 import { AdminOnly, RateLimit, UserId } from '../http/access.js';
 import { ExactlyOnce } from '../http/exactlyOnce.js';
 import { ValidBody, ValidQuery } from '../http/input.js';
@@ -9,10 +12,8 @@ import { Database } from '../platform/database.js';
 import { CLOCK } from '../platform/tokens.js';
 import * as sql from './feedback.sql.js';
 
-const LARGEST_ID = 2 ** 31 - 1;
-
 const pageRules = object({
-  before: wholeNumberField(1, LARGEST_ID),
+  before: wholeNumberField(1, LARGEST_INTEGER),
   limit: wholeNumberField(1, 200).default(50),
 });
 
