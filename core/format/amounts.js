@@ -1,4 +1,4 @@
-const METRES_PER_MILE = 1609.344;
+import { METRES_PER_MILE } from '../geometry/units.js';
 
 export const formatCount = count =>
   String(Math.round(count)).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,9 +1,9 @@
 import simplify from 'simplify-js';
 import { boxAround } from './boundary.js';
+import { WORLD_DP } from './units.js';
 
 const ZOOM_STEP = 2;
 const CLOSEST_LEVEL = 16;
-const WORLD_DP = 256;
 const STREET_LEVEL = 12;
 const CITY_WIDE_DEG = 0.3;
 

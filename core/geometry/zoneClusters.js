@@ -1,4 +1,5 @@
 import Supercluster from 'supercluster';
+import { WORLD_DP } from './units.js';
 
 /** From this zoom in, a zone's outline says more than a marker would. */
 export const OUTLINE_ZOOM = 11;
@@ -6,7 +7,7 @@ export const OUTLINE_ZOOM = 11;
 /** Gives a function from a zoom to its `{ id, lat, lng, zones }` markers. */
 export function clusterZones(zones) {
   const clusters = new Supercluster({
-    extent: 256,
+    extent: WORLD_DP,
     radius: 44,
     maxZoom: OUTLINE_ZOOM,
   }).load(

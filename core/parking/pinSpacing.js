@@ -1,4 +1,5 @@
-const WORLD_DP = 256;
+import { WORLD_DP } from '../geometry/units.js';
+
 const PIN_DP = { width: 56, height: 36 };
 const REACH_DP = { width: 300, height: 400 };
 

@@ -2,7 +2,7 @@
 import easter from 'date-easter';
 import { addDays, weekdayOf } from './calendar.js';
 
-const isWeekend = date => weekdayOf(date) % 6 === 0;
+export const isWeekend = date => weekdayOf(date) % 6 === 0;
 
 const workingDayFrom = date =>
   isWeekend(date) ? workingDayFrom(addDays(date, 1)) : date;

@@ -1,14 +1,11 @@
+import { bySeriousness } from '../zones/seriousness.js';
 import { durationOf } from './timedRoute.js';
 
 /** The zones that ban or charge this vehicle on a priced trip, worst first. */
 export const costlyHits = ({ zoneHits }) =>
   zoneHits
     .filter(hit => hit.outcome !== 'free')
-    .sort(
-      (a, b) =>
-        (b.outcome === 'ban') - (a.outcome === 'ban') ||
-        b.chargePence - a.chargePence,
-    );
+    .sort((a, b) => bySeriousness(a, b) || b.chargePence - a.chargePence);
 
 const compareBans = (a, b) => a.prohibited.length - b.prohibited.length;
 

@@ -1,6 +1,7 @@
+import { METRES_PER_MILE } from '../geometry/units.js';
 import { DAY_MS } from '../time/units.js';
 
-const KM_PER_MILE = 1.609344;
+const KM_PER_MILE = METRES_PER_MILE / 1000;
 const YEAR_MS = 365.25 * DAY_MS;
 
 /** `{ time, miles }` at each pass with a reading, oldest first. */

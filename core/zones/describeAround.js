@@ -1,5 +1,5 @@
 import { formatMetres, formatPence } from '../format/amounts.js';
-import { listOf } from '../format/words.js';
+import { listOf, unbroken } from '../format/words.js';
 import { assessZone } from './assessZone.js';
 import { describeStatus } from './hoursWording.js';
 import { bySeriousness } from './seriousness.js';
@@ -47,11 +47,12 @@ export function describeAround(rows, vehicle, now) {
     return { zone, title: `${zone.shortName} is nearby`, detail };
   }
   const names = listOf(judged.map(row => row.zone.shortName));
-  const unbroken = formatMetres(distanceM).replace(' ', '\u00A0');
   return {
     zone,
     outcome,
-    title: isInside ? `In ${names}` : `${names}, ${unbroken}`,
+    title: isInside
+      ? `In ${names}`
+      : `${names}, ${unbroken(formatMetres(distanceM))}`,
     detail: describeCost(judged, now),
   };
 }

@@ -22,20 +22,20 @@ function thinRing(ring) {
   return kept.length < SMALLEST_RING ? ring : kept.map(point => point.at);
 }
 
-const swapAxes = ring => ring.map(([first, second]) => [second, first]);
+const packRing = ring =>
+  polyline.fromGeoJSON(
+    { type: 'LineString', coordinates: thinRing(ring) },
+    DECIMAL_PLACES,
+  );
+
+const unpackRing = text => polyline.toGeoJSON(text, DECIMAL_PLACES).coordinates;
 
 const packOutline = ({ coordinates }) =>
-  coordinates.map(rings =>
-    rings.map(ring =>
-      polyline.encode(swapAxes(thinRing(ring)), DECIMAL_PLACES),
-    ),
-  );
+  coordinates.map(rings => rings.map(packRing));
 
 const unpackOutline = parts => ({
   type: 'MultiPolygon',
-  coordinates: parts.map(rings =>
-    rings.map(ring => swapAxes(polyline.decode(ring, DECIMAL_PLACES))),
-  ),
+  coordinates: parts.map(rings => rings.map(unpackRing)),
 });
 
 export function packZoneTable({ version, updatedAt, zones }) {

@@ -2,8 +2,9 @@
 import {
   isBankHoliday,
   isInChristmasBreak,
+  isWeekend,
 } from '@zoneahead/core/time/bankHolidays';
-import { addDays, weekdayOf } from '@zoneahead/core/time/calendar';
+import { addDays } from '@zoneahead/core/time/calendar';
 import { londonDate, londonTime } from '@zoneahead/core/time/london';
 import { endRequested, startDrive } from '../../../app/src/store/slices/drive';
 import { refreshGarage } from '../../../app/src/store/slices/garage';
@@ -24,9 +25,7 @@ export async function signInAsTestDriver({ dispatch, getState }) {
 }
 
 const isWorkday = date =>
-  weekdayOf(date) % 6 !== 0 &&
-  !isBankHoliday(date) &&
-  !isInChristmasBreak(date);
+  !isWeekend(date) && !isBankHoliday(date) && !isInChristmasBreak(date);
 
 function workdayAt(clock, now) {
   let date = londonDate(now);

@@ -3,6 +3,7 @@ import CheapRuler from 'cheap-ruler';
 import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
 import BufferOp from 'jsts/org/locationtech/jts/operation/buffer/BufferOp.js';
 import DouglasPeuckerSimplifier from 'jsts/org/locationtech/jts/simplify/DouglasPeuckerSimplifier.js';
+import { pointAlong } from '@zoneahead/core/geometry/distance';
 import { timedRoute } from '@zoneahead/core/trips/timedRoute';
 
 /** The exact boundary would also close the free ring road that runs along it. */
@@ -57,9 +58,7 @@ function positionAt(points, seconds) {
   );
   const [from, to] = [points[next - 1], points[next]];
   const share = (seconds - from.atS) / (to.atS - from.atS || 1);
-  return ['lng', 'lat'].map(
-    axis => from[axis] + share * (to[axis] - from[axis]),
-  );
+  return pointAlong(from, to, share);
 }
 
 /**
@@ -71,10 +70,10 @@ export function roadblocks(route, zoneId) {
   return route.visits
     .filter(visit => visit.zoneId === zoneId)
     .map(({ enterS, exitS }) => {
-      const middle = positionAt(points, (enterS + exitS) / 2);
-      const ruler = new CheapRuler(middle[1], 'meters');
+      const { lat, lng } = positionAt(points, (enterS + exitS) / 2);
+      const ruler = new CheapRuler(lat, 'meters');
       return [0, 90, 180, 270, 0].map(bearing =>
-        ruler.destination(middle, ROADBLOCK_M, bearing),
+        ruler.destination([lng, lat], ROADBLOCK_M, bearing),
       );
     });
 }
