@@ -1,12 +1,10 @@
 import { object } from 'yup';
-import { USUAL_PARKING_RADIUS_M } from '../parking/carParks.js';
+import { USUAL_PARKING_RADIUS_M, WIDEST_SEARCH_M } from '../nearby/radii.js';
 import {
   momentThisCentury,
   positionFields,
   wholeNumberField,
 } from './fields.js';
-
-export const WIDEST_SEARCH_M = 50_000;
 
 export const nearbyRules = usualRadiusM =>
   object({

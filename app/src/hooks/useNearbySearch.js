@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { WIDEST_SEARCH_M } from '@zoneahead/core/schemas/nearby';
+import { WIDEST_SEARCH_M } from '@zoneahead/core/nearby/radii';
 import { searchAround } from '../store/slices/nearby';
 import { locateOnce } from '../store/slices/position';
 import { useDeviceAccess } from './useDeviceAccess';

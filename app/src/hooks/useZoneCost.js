@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import {
   costOfEntering,
   zonesWorthAvoiding,
-} from '@zoneahead/core/parking/zoneCost';
+} from '@zoneahead/core/nearby/zoneCost';
 import { useZones } from './useZones';
 
 const zonesAt = ({ index, zoneById }, place) =>

@@ -1,4 +1,4 @@
-import { CAR_PARK_KINDS } from '@zoneahead/core/parking/carParks';
+import { CAR_PARK_KINDS } from '@zoneahead/core/nearby/carParks';
 import { scatterOverTowns } from './scatter.js';
 
 const PEOPLE_PER_CAR_PARK = 7000;

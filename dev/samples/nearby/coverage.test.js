@@ -1,8 +1,10 @@
 import Flatbush from 'flatbush';
-import { PARTNER_RADIUS_M } from '@zoneahead/core/bookings/motBooking';
-import { FUEL_RADIUS_M } from '@zoneahead/core/fuel/prices';
 import { metresBetween } from '@zoneahead/core/geometry/distance';
-import { USUAL_PARKING_RADIUS_M } from '@zoneahead/core/parking/carParks';
+import {
+  FUEL_RADIUS_M,
+  PARTNER_RADIUS_M,
+  USUAL_PARKING_RADIUS_M,
+} from '@zoneahead/core/nearby/radii';
 import { ukTowns } from '../../../server/src/places/import/ukTowns.js';
 import { sampleCarParks } from './carParks.js';
 import { sampleForecourts } from './forecourts.js';

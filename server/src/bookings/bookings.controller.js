@@ -1,10 +1,10 @@
 import { Bind, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
+import { PARTNER_RADIUS_M } from '@zoneahead/core/nearby/radii';
 import {
   bookingReferralRules,
   partnerListRules,
 } from '@zoneahead/core/schemas/bookings';
 import { nearbyRules } from '@zoneahead/core/schemas/nearby';
-import { PARTNER_RADIUS_M } from '@zoneahead/core/bookings/motBooking';
 import { AdminOnly, UserId } from '../http/access.js';
 import { ExactlyOnce } from '../http/exactlyOnce.js';
 import { ValidBody } from '../http/input.js';

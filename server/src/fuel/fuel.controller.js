@@ -1,5 +1,5 @@
 import { Bind, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
-import { FUEL_RADIUS_M } from '@zoneahead/core/fuel/prices';
+import { FUEL_RADIUS_M } from '@zoneahead/core/nearby/radii';
 import { nearbyRules } from '@zoneahead/core/schemas/nearby';
 import { ValidBody } from '../http/input.js';
 import { FuelService } from './fuel.service.js';

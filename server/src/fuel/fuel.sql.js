@@ -1,4 +1,4 @@
-import { GRADES } from '@zoneahead/core/fuel/prices';
+import { GRADES } from '@zoneahead/core/nearby/fuelPrices';
 import { replaceTable } from '../imports/replaceTable.js';
 import { findNearest } from '../nearby/nearby.sql.js';
 

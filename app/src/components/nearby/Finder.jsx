@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { whereabouts } from '@zoneahead/core/parking/whereabouts';
+import { whereabouts } from '@zoneahead/core/nearby/whereabouts';
 import { space } from '../../config/tokens';
 import { useFootRoom } from '../../hooks/useFootRoom';
 import { useIsCramped } from '../../hooks/useIsCramped';

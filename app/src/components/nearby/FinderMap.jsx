@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { metresBetween } from '@zoneahead/core/geometry/distance';
-import { spacedOut } from '@zoneahead/core/parking/pinSpacing';
+import { spacedOut } from '@zoneahead/core/nearby/pinSpacing';
 import { shadow, space } from '../../config/tokens';
 import { useDevice } from '../../hooks/useDevice';
 import { useFootRoom } from '../../hooks/useFootRoom';

@@ -4,7 +4,7 @@ import {
   formatPumpPrice,
   isMembersOnly,
   mayBeOutOfDate,
-} from '@zoneahead/core/fuel/prices';
+} from '@zoneahead/core/nearby/fuelPrices';
 import { space } from '../../config/tokens';
 import Pill from '../common/Pill';
 import Words from '../common/Words';

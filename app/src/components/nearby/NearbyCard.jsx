@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { describeOpening } from '@zoneahead/core/parking/opening';
+import { describeOpening } from '@zoneahead/core/nearby/opening';
 import { radius, space } from '../../config/tokens';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';

@@ -3,8 +3,8 @@ import {
   bookingDomain,
   fillTemplate,
 } from '@zoneahead/core/bookings/bookingLink';
-import { PARTNER_RADIUS_M } from '@zoneahead/core/bookings/motBooking';
 import { roughNationAt } from '@zoneahead/core/geometry/nations';
+import { PARTNER_RADIUS_M } from '@zoneahead/core/nearby/radii';
 import VehicleGone from '../../components/garage/VehicleGone';
 import BookingIntro from '../../components/nearby/BookingIntro';
 import DvaAdvice from '../../components/nearby/DvaAdvice';

@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import {
   averagePrice,
   formatPumpPrice,
-  FUEL_RADIUS_M,
   rankStations,
   usualGrade,
-} from '@zoneahead/core/fuel/prices';
+} from '@zoneahead/core/nearby/fuelPrices';
+import { FUEL_RADIUS_M } from '@zoneahead/core/nearby/radii';
 import Choices from '../../components/common/Choices';
 import Finder from '../../components/nearby/Finder';
 import ForecourtCard from '../../components/nearby/ForecourtCard';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { formatMetres } from '@zoneahead/core/format/amounts';
 import { formatMoment } from '@zoneahead/core/format/dates';
 import { listOf } from '@zoneahead/core/format/words';
-import { PARKING_RADII_M } from '@zoneahead/core/parking/carParks';
+import { PARKING_RADII_M } from '@zoneahead/core/nearby/radii';
 import Choices from '../../components/common/Choices';
 import SwitchRow from '../../components/common/SwitchRow';
 import CarParkCard from '../../components/nearby/CarParkCard';

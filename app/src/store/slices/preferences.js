@@ -1,10 +1,11 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { USUAL_PARKING_RADIUS_M } from '@zoneahead/core/nearby/radii';
 
 // Only the driver's own choices are stored, so a default can change later.
 const DEFAULTS = {
   chosenVehicleId: null,
   speakFreeZones: false,
-  parkingRadiusM: 2000,
+  parkingRadiusM: USUAL_PARKING_RADIUS_M,
 };
 
 const slice = createSlice({

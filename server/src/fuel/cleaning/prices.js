@@ -1,6 +1,6 @@
 // Forecourts type their own prices. Each is checked against its grade's
 // national median, and against the same forecourt's other grades.
-import { GRADES } from '@zoneahead/core/fuel/prices';
+import { GRADES } from '@zoneahead/core/nearby/fuelPrices';
 import { isWithin, median } from './values.js';
 
 // Warehouse clubs sell up to a seventh below the median, and small islands at

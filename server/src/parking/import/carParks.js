@@ -1,6 +1,6 @@
 import { capitalise } from '@zoneahead/core/format/words';
 import { isInUkBounds } from '@zoneahead/core/geometry/uk';
-import { CAR_PARK_KINDS } from '@zoneahead/core/parking/carParks';
+import { CAR_PARK_KINDS } from '@zoneahead/core/nearby/carParks';
 
 const FOR_ANYONE = /\b(yes|public|permissive|designated|unknown)\b/i;
 const FOR_CUSTOMERS = /\b(customers?|visitors?|destination)\b/i;

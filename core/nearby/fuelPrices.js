@@ -3,7 +3,6 @@ import { HOUR_MS } from '../time/units.js';
 import { fuelOf } from '../vehicles/kinds.js';
 
 export const GRADES = ['E10', 'E5', 'B7'];
-export const FUEL_RADIUS_M = 5000;
 
 const FRESH_FOR_MS = 48 * HOUR_MS;
 

@@ -5,7 +5,7 @@ import {
   mayBeOutOfDate,
   rankStations,
   usualGrade,
-} from './prices.js';
+} from './fuelPrices.js';
 
 const station = (siteId, distanceM, prices) => ({
   siteId,

@@ -1,1 +1,0 @@
-export const PARTNER_RADIUS_M = 25_000;
