@@ -6,7 +6,6 @@ import { idField } from '@zoneahead/core/schemas/fields';
 import { toJsonSchema } from './openApi/jsonSchema.js';
 import { Refusal } from './refusal.js';
 
-const MOST_FAULTS_NAMED = 20;
 const LONG_LIST = 1000;
 
 // yup's own message for a wrong type prints the whole value back.
@@ -15,15 +14,13 @@ const wordFault = ({ type, message, params }) =>
     ? `Expected ${params.type}`
     : message;
 
-function toRefusal(error) {
-  const faults = error.inner.length ? error.inner : [error];
-  const fields = {};
-  for (const fault of faults.slice(0, MOST_FAULTS_NAMED)) {
-    fields[fault.path || 'body'] ??= wordFault(fault);
-  }
-  const [[field, message]] = Object.entries(fields);
-  return new Refusal(400, 'invalid', `${field}: ${message}`, { fields });
-}
+/** Each fault in a yup error, which holds one or several. */
+export const faultsIn = error => (error.inner.length ? error.inner : [error]);
+
+const toRefusal = error =>
+  Refusal.ofFaults(
+    faultsIn(error).map(fault => [fault.path || 'body', wordFault(fault)]),
+  );
 
 // Gathering every fault of a long list would overflow yup's stack.
 const holdsLongList = value =>

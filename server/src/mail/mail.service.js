@@ -32,7 +32,7 @@ export class MailService {
             'mail-down',
             "We couldn't send the email. Try again shortly.",
           );
-      throw Object.assign(refusal, { cause });
+      throw refusal.causedBy(cause);
     }
   }
 

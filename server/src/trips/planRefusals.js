@@ -3,7 +3,7 @@ import { isInUkBounds } from '@zoneahead/core/geometry/uk';
 import { Refusal } from '../http/refusal.js';
 
 const aboutEnd = (end, code, message) =>
-  new Refusal(422, code, message, { fields: { [end]: message } });
+  Refusal.ofField(422, code, end, message);
 
 // The UK's bounding box also holds most of Ireland, and the Isle of Man.
 function isAbroad(place) {
@@ -36,14 +36,11 @@ export const noRoute = () =>
   );
 
 export const plannerDown = cause =>
-  Object.assign(
-    new Refusal(
-      503,
-      'planner-down',
-      'The route planner is not answering. Try again shortly.',
-    ),
-    { cause },
-  );
+  new Refusal(
+    503,
+    'planner-down',
+    'The route planner is not answering. Try again shortly.',
+  ).causedBy(cause);
 
 /** With no zones imported, every route would look free. */
 export const noZones = () =>

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ValidationError } from 'yup';
 import { uploadedZoneRules, zoneRules } from '@zoneahead/core/schemas/zone';
 import { withZoneDefaults } from '@zoneahead/core/zones/zoneDefaults';
+import { faultsIn } from '../http/input.js';
 import { Refusal } from '../http/refusal.js';
 import { cleanOutline } from './cleanOutline.js';
 import { applyEdit, applyImport, isSameZone } from './corrections.js';
@@ -12,10 +13,10 @@ import {
   polygonsIn,
 } from './outlineChecks.js';
 
-const MOST_FAULTS_NAMED = 20;
 const NO_ZONE = withZoneDefaults({ charges: [], editedFields: [] });
 
-const faultIn = (field, message) => new ValidationError(message, null, field);
+const fieldFault = (field, message) =>
+  new ValidationError(message, null, field);
 
 const outdated = subject =>
   new Refusal(
@@ -24,17 +25,15 @@ const outdated = subject =>
     `${subject} Fetch GET /admin/zones and make your change again.`,
   );
 
-function invalid(faults) {
-  const fields = Object.fromEntries(faults.slice(0, MOST_FAULTS_NAMED));
-  return new Refusal(400, 'invalid', faults[0].join(': '), { fields });
-}
-
 function placeZone({ polygon: given, centre }, stored) {
   const isKnownGood =
     given === null || isDeepStrictEqual(given, stored?.polygon);
   const polygon = isKnownGood ? given : cleanOutline(polygonsIn(given));
   if (!polygon && !centre) {
-    throw faultIn('polygon', 'Give a polygon, or a centre until you have one');
+    throw fieldFault(
+      'polygon',
+      'Give a polygon, or a centre until you have one',
+    );
   }
   const isCentred = centre && (!polygon || boundsHold(polygon, centre));
   return { polygon, centre: isCentred ? centre : middleOf(polygon) };
@@ -55,14 +54,15 @@ function completeZone(given, stored) {
   return withZoneDefaults({ ...zone, ...placeZone(zone, stored) });
 }
 
-function faultsOf(error, label) {
+function labelFaults(error, label) {
   if (error instanceof OutlineFault) {
     return [[`${label}.polygon`, error.message]];
   }
   if (!ValidationError.isError(error)) throw error;
-  return (error.inner.length ? error.inner : [error]).map(
-    ({ path, message }) => [path ? `${label}.${path}` : label, message],
-  );
+  return faultsIn(error).map(({ path, message }) => [
+    path ? `${label}.${path}` : label,
+    message,
+  ]);
 }
 
 /** The zones that an upload changes, or a Refusal. */
@@ -77,7 +77,8 @@ export function reviseTable(table, upload, today) {
 
   function revise(given) {
     const { id, version, editedFields } = uploadedZoneRules.validateSync(given);
-    if (named.has(id)) throw faultIn('id', 'This zone is in the upload twice');
+    if (named.has(id))
+      throw fieldFault('id', 'This zone is in the upload twice');
     named.add(id);
     const stored = storedZones.get(id);
     if (version != null && version < stored?.version) {
@@ -96,10 +97,12 @@ export function reviseTable(table, upload, today) {
       return revise(given);
     } catch (error) {
       const isNamed = uploadedZoneRules.fields.id.isValidSync(given.id);
-      faults.push(...faultsOf(error, isNamed ? given.id : `zones[${place}]`));
+      faults.push(
+        ...labelFaults(error, isNamed ? given.id : `zones[${place}]`),
+      );
       return [];
     }
   });
-  if (faults.length) throw invalid(faults);
+  if (faults.length) throw Refusal.ofFaults(faults);
   return changed;
 }

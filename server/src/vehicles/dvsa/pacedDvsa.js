@@ -12,10 +12,11 @@ const BACKGROUND_CALLS = { name: 'dvsa-background', tries: 3, seconds: 1 };
 const MOST_WAITS = 2;
 
 const unavailable = cause =>
-  Object.assign(
-    new Refusal(503, 'dvsa-unavailable', "The MOT service isn't answering."),
-    { cause },
-  );
+  new Refusal(
+    503,
+    'dvsa-unavailable',
+    "The MOT service isn't answering.",
+  ).causedBy(cause);
 
 /** DVSA at a pace that all server instances share. Any failure is a 503. */
 @Injectable()
