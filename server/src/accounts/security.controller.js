@@ -4,7 +4,7 @@ import {
   newPasswordRules,
   passwordCheckRules,
 } from '@zoneahead/core/schemas/account';
-import { RateLimit, SessionId, UserId } from '../http/access.js';
+import { Caller, RateLimit } from '../http/access.js';
 import { ValidBody } from '../http/input.js';
 import { EmailChangeService } from './emailChange.service.js';
 import { ErasureService } from './erasure.service.js';
@@ -25,30 +25,30 @@ export class SecurityController {
 
   @Post('password')
   @HttpCode(200)
-  @Bind(UserId(), SessionId(), ValidBody(guarded.concat(newPasswordRules)))
-  setPassword(userId, sessionId, form) {
-    return this.passwords.change({ userId, sessionId }, form);
+  @Bind(Caller(), ValidBody(guarded.concat(newPasswordRules)))
+  setPassword(caller, form) {
+    return this.passwords.change(caller, form);
   }
 
   @Post('email')
   @HttpCode(204)
-  @Bind(UserId(), SessionId(), ValidBody(guarded.concat(emailRules)))
-  requestEmail(userId, sessionId, form) {
-    return this.emailChange.request({ userId, sessionId }, form);
+  @Bind(Caller(), ValidBody(guarded.concat(emailRules)))
+  requestEmail(caller, form) {
+    return this.emailChange.request(caller, form);
   }
 
   @Post('email/confirm')
   @HttpCode(200)
-  @Bind(UserId(), SessionId(), ValidBody(evidenceRules))
-  confirmEmail(userId, sessionId, evidence) {
-    return this.emailChange.confirm({ userId, sessionId }, evidence);
+  @Bind(Caller(), ValidBody(evidenceRules))
+  confirmEmail(caller, evidence) {
+    return this.emailChange.confirm(caller, evidence);
   }
 
   // A POST, since proxies may drop the body of a DELETE.
   @Post('delete')
   @HttpCode(204)
-  @Bind(UserId(), SessionId(), ValidBody(guarded))
-  deleteAccount(userId, sessionId, form) {
-    return this.erasure.eraseAccount({ userId, sessionId }, form);
+  @Bind(Caller(), ValidBody(guarded))
+  deleteAccount(caller, form) {
+    return this.erasure.eraseAccount(caller, form);
   }
 }

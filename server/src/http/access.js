@@ -22,10 +22,14 @@ export const AdminOnly = () =>
  */
 export const RateLimit = rule => SetMetadata(RATE_RULE, rule);
 
-const fromRequest = key =>
-  createParamDecorator(
-    (_, context) => context.switchToHttp().getRequest()[key],
-  );
+export function callerIn(context) {
+  const { userId, sessionId } = context.switchToHttp().getRequest();
+  return { userId, sessionId };
+}
 
-export const UserId = fromRequest('userId');
-export const SessionId = fromRequest('sessionId');
+/** The signed-in driver's `{ userId, sessionId }`. */
+export const Caller = createParamDecorator((_, context) => callerIn(context));
+
+export const UserId = createParamDecorator(
+  (_, context) => callerIn(context).userId,
+);

@@ -10,6 +10,7 @@ import { object } from 'yup';
 import { idField } from '@zoneahead/core/schemas/fields';
 import { SessionsService } from '../accounts/sessions.service.js';
 import { Database } from '../platform/database.js';
+import { callerIn } from './access.js';
 import { checkInput } from './input.js';
 
 const HEADER = 'idempotency-key';
@@ -23,13 +24,13 @@ class ReplayShield {
   }
 
   intercept(context, next) {
-    const { userId, sessionId, headers } = context.switchToHttp().getRequest();
+    const { userId, headers } = context.switchToHttp().getRequest();
     const writeId = headers[HEADER];
     checkInput(headerRules, { [HEADER]: writeId });
     const apply = () => lastValueFrom(next.handle());
     return from(
       // Locking the account first keeps a write from deadlocking its deletion.
-      this.sessions.whileOpen({ userId, sessionId }, () =>
+      this.sessions.whileOpen(callerIn(context), () =>
         writeId ? this.applyOnce([userId, writeId], apply) : apply(),
       ),
     );
