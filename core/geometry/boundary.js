@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { boxAround } from './box.js';
 import { lengthOf } from './distance.js';
 import { createEdgeTree } from './edgeTree.js';
 
@@ -45,19 +46,4 @@ export function createBoundary({ type, coordinates }) {
             to.lat * ky,
           ),
   };
-}
-
-export function boxAround(parts) {
-  const box = { west: 180, south: 90, east: -180, north: -90 };
-  for (const [shell] of parts) {
-    for (let i = 0; i < shell.length; i++) {
-      const lng = shell[i][0];
-      const lat = shell[i][1];
-      if (lng < box.west) box.west = lng;
-      if (lng > box.east) box.east = lng;
-      if (lat < box.south) box.south = lat;
-      if (lat > box.north) box.north = lat;
-    }
-  }
-  return box;
 }

@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import { boxAround } from './boundary.js';
+import { boxAround } from './box.js';
 import { WORLD_DP } from './units.js';
 
 const ZOOM_STEP = 2;

@@ -1,6 +1,6 @@
-import { bbox } from '@turf/bbox';
 import { formatCount } from '@zoneahead/core/format/amounts';
 import { createBoundary } from '@zoneahead/core/geometry/boundary';
+import { boxAround, boxHolds } from '@zoneahead/core/geometry/box';
 import { isInUkBounds } from '@zoneahead/core/geometry/uk';
 
 const MOST_POINTS = 100_000;
@@ -73,12 +73,5 @@ export function requireUntangled(parts) {
   }
 }
 
-export function boundsHold(outline, { lat, lng }) {
-  const [west, south, east, north] = bbox(outline);
-  return west <= lng && lng <= east && south <= lat && lat <= north;
-}
-
-export function middleOf(outline) {
-  const [west, south, east, north] = bbox(outline);
-  return { lat: (south + north) / 2, lng: (west + east) / 2 };
-}
+export const boundsHold = (outline, point) =>
+  boxHolds(boxAround(outline.coordinates), point);

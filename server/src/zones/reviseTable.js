@@ -1,17 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ValidationError } from 'yup';
+import { boxAround, middleOf } from '@zoneahead/core/geometry/box';
 import { uploadedZoneRules, zoneRules } from '@zoneahead/core/schemas/zone';
 import { withZoneDefaults } from '@zoneahead/core/zones/zoneDefaults';
 import { faultsIn } from '../http/input.js';
 import { Refusal } from '../http/refusal.js';
 import { cleanOutline } from './cleanOutline.js';
 import { applyEdit, applyImport, isSameZone } from './corrections.js';
-import {
-  boundsHold,
-  middleOf,
-  OutlineFault,
-  polygonsIn,
-} from './outlineChecks.js';
+import { boundsHold, OutlineFault, polygonsIn } from './outlineChecks.js';
 
 const NO_ZONE = withZoneDefaults({ charges: [], editedFields: [] });
 
@@ -36,7 +32,10 @@ function placeZone({ polygon: given, centre }, stored) {
     );
   }
   const isCentred = centre && (!polygon || boundsHold(polygon, centre));
-  return { polygon, centre: isCentred ? centre : middleOf(polygon) };
+  return {
+    polygon,
+    centre: isCentred ? centre : middleOf(boxAround(polygon.coordinates)),
+  };
 }
 
 /** A field that the upload leaves out keeps its stored value. */

@@ -6,6 +6,7 @@ import { toArea, toOutcode } from 'postcode';
 import { metresBetween } from '@zoneahead/core/geometry/distance';
 import { isInUkBounds } from '@zoneahead/core/geometry/uk';
 import { toKm } from '../../nearby/flatKm.js';
+import { groupBy } from '../../platform/groupBy.js';
 
 // Counting to the sixth neighbour stops a few wrong stations backing each other.
 const NEIGHBOURS = 6;
@@ -37,12 +38,7 @@ function distanceFinder(stations) {
 }
 
 function findersBy(stations, keyOf, fewest) {
-  const groups = new Map();
-  for (const station of stations) {
-    const key = keyOf(station.postcode);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(station);
-  }
+  const groups = groupBy(stations, station => keyOf(station.postcode));
   const finders = new Map(
     [...groups]
       .filter(([key, group]) => key && group.length >= fewest)

@@ -4,6 +4,7 @@ import { bbox } from '@turf/bbox';
 import { parser } from 'stream-json/parser.js';
 import { pick } from 'stream-json/filters/pick.js';
 import { streamValues } from 'stream-json/streamers/stream-values.js';
+import { middleOf } from '@zoneahead/core/geometry/box';
 
 const WANTED = /^((features|elements)\.\d+|remark)$/;
 const LIMITS = { maxDepth: 32, maxPackedLength: 100_000 };
@@ -28,11 +29,6 @@ const asTags = entries =>
       .filter(([, value]) => value),
   );
 
-const middleOf = ([west, south, east, north]) => ({
-  lat: (south + north) / 2,
-  lng: (west + east) / 2,
-});
-
 // Left as it is, a null longitude would count as Greenwich's.
 const asNumbers = value =>
   Array.isArray(value) ? value.map(asNumbers) : parseFloat(value);
@@ -40,10 +36,8 @@ const asNumbers = value =>
 function measure(geometry) {
   try {
     const shape = { ...geometry, coordinates: asNumbers(geometry.coordinates) };
-    return {
-      ...middleOf(bbox(shape, { recompute: true })),
-      areaM2: area(shape),
-    };
+    const [west, south, east, north] = bbox(shape, { recompute: true });
+    return { ...middleOf({ west, south, east, north }), areaM2: area(shape) };
   } catch {
     return {};
   }
@@ -63,13 +57,20 @@ function fromGeoJson({ id, properties, geometry }) {
   return { id: osmId ?? id, tags, ...measure(geometry) };
 }
 
+const toBox = ({ minlon, minlat, maxlon, maxlat }) => ({
+  west: minlon,
+  south: minlat,
+  east: maxlon,
+  north: maxlat,
+});
+
 function fromOverpass({ type, id, tags, center, bounds, ...node }) {
   const { lat, lon } = center ?? node;
   return {
     id: `${type}/${id}`,
     tags: asTags(Object.entries(tags ?? {})),
     ...(bounds
-      ? middleOf([bounds.minlon, bounds.minlat, bounds.maxlon, bounds.maxlat])
+      ? middleOf(toBox(bounds))
       : { lat: parseFloat(lat), lng: parseFloat(lon) }),
   };
 }

@@ -1,4 +1,5 @@
 import { metresBetween } from '@zoneahead/core/geometry/distance';
+import { groupBy } from '../../platform/groupBy.js';
 import { nameKey } from '../nameWords.js';
 import { ukTowns } from './ukTowns.js';
 
@@ -45,11 +46,7 @@ function townPlaces() {
  * covered. A town in both is listed once, ranked by GeoNames' population.
  */
 export async function* withTowns(places) {
-  const unmatched = new Map();
-  for (const town of townPlaces()) {
-    const key = nameKey(town.name);
-    unmatched.set(key, [...(unmatched.get(key) ?? []), town]);
-  }
+  const unmatched = groupBy(townPlaces(), town => nameKey(town.name));
   function takeTwin(place) {
     const namesakes = unmatched.get(nameKey(place.name)) ?? [];
     const position = namesakes.findIndex(
