@@ -9,10 +9,10 @@ import { publishOpenApi } from './http/openApi/publishOpenApi.js';
 import { requestLog } from './http/requestLog.js';
 import { Database } from './platform/database.js';
 import { withRemedy } from './platform/databaseFaults.js';
+import { CLIENTS, CLOCK, LOG, SETTINGS } from './platform/injected.js';
 import { Jobs } from './platform/jobs.js';
 import { requireMigrated } from './platform/migrations.js';
 import { RateLimits } from './platform/rateLimits.js';
-import { CLIENTS, CLOCK, LOG, SETTINGS } from './platform/tokens.js';
 import { RootModule } from './root.module.js';
 
 const HTTP_TIMEOUTS = {

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../platform/database.js';
+import { CLOCK } from '../platform/injected.js';
 import { Jobs } from '../platform/jobs.js';
 import { RateLimits } from '../platform/rateLimits.js';
-import { CLOCK } from '../platform/tokens.js';
 import { deleteUser } from './accounts.sql.js';
 import { PasswordsService } from './passwords.service.js';
 import { deleteExpiredProofs, deleteProofsOf } from './proofs.sql.js';

@@ -4,7 +4,7 @@ import { UserId } from '../http/access.js';
 import { ExactlyOnce } from '../http/exactlyOnce.js';
 import { ValidBody } from '../http/input.js';
 import { Database } from '../platform/database.js';
-import { CLOCK } from '../platform/tokens.js';
+import { CLOCK } from '../platform/injected.js';
 import { replanReminders } from '../reminders/replanReminders.js';
 import * as sql from './accounts.sql.js';
 

@@ -9,8 +9,8 @@ import { Refusal } from '../http/refusal.js';
 import { appLink } from '../links/appLink.js';
 import { proofLetter } from '../mail/letters.js';
 import { Database } from '../platform/database.js';
+import { CLOCK, SETTINGS } from '../platform/injected.js';
 import { RateLimits } from '../platform/rateLimits.js';
-import { CLOCK, SETTINGS } from '../platform/tokens.js';
 import { CODES_PER_EMAIL } from './limits.js';
 import * as sql from './proofs.sql.js';
 

@@ -4,7 +4,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { DAY_MS, MINUTE_MS } from '@zoneahead/core/time/units';
 import { Refusal } from '../http/refusal.js';
 import { Database } from '../platform/database.js';
-import { CLOCK, SETTINGS } from '../platform/tokens.js';
+import { CLOCK, SETTINGS } from '../platform/injected.js';
 import { findProfile, holdCredentials, updateProfile } from './accounts.sql.js';
 import * as sql from './sessions.sql.js';
 

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Refusal } from '../http/refusal.js';
 import { Database } from '../platform/database.js';
-import { CLOCK } from '../platform/tokens.js';
+import { CLOCK } from '../platform/injected.js';
 import {
   findPartners,
   insertBookingReferral,
@@ -11,20 +11,20 @@ import {
 @Injectable()
 @Dependencies(Database, CLOCK)
 export class BookingsService {
-  constructor(database, clock) {
-    Object.assign(this, { database, clock });
+  constructor(db, clock) {
+    Object.assign(this, { db, clock });
   }
 
   partnersAround(search) {
-    return findPartners(this.database, search);
+    return findPartners(this.db, search);
   }
 
   async publishPartners(partners) {
-    return { count: await replacePartners(this.database, partners) };
+    return { count: await replacePartners(this.db, partners) };
   }
 
   async refer(userId, booking) {
-    const referral = await insertBookingReferral(this.database, {
+    const referral = await insertBookingReferral(this.db, {
       ...booking,
       userId,
       now: new Date(this.clock.now()),

@@ -9,7 +9,7 @@ import { AdminOnly, RateLimit, UserId } from '../http/access.js';
 import { ExactlyOnce } from '../http/exactlyOnce.js';
 import { ValidBody, ValidQuery } from '../http/input.js';
 import { Database } from '../platform/database.js';
-import { CLOCK } from '../platform/tokens.js';
+import { CLOCK } from '../platform/injected.js';
 import * as sql from './feedback.sql.js';
 
 const pageRules = object({

@@ -2,8 +2,8 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Tally } from '../imports/tally.js';
 import { withOpenings } from '../nearby/openingHours.js';
 import { Database } from '../platform/database.js';
+import { CLIENTS, CLOCK, LOG, SETTINGS } from '../platform/injected.js';
 import { Jobs } from '../platform/jobs.js';
-import { CLIENTS, CLOCK, LOG, SETTINGS } from '../platform/tokens.js';
 import { countStations, findStations } from './fuel.sql.js';
 import { loadForecourts } from './loadForecourts.js';
 
@@ -12,8 +12,8 @@ export const REFRESH_JOB = 'refresh-fuel-prices';
 @Injectable()
 @Dependencies(Database, Jobs, CLIENTS, CLOCK, LOG, SETTINGS)
 export class FuelService {
-  constructor(database, jobs, { fuelFinder }, clock, log, settings) {
-    Object.assign(this, { database, jobs, fuelFinder, clock, log, settings });
+  constructor(db, jobs, { fuelFinder }, clock, log, settings) {
+    Object.assign(this, { db, jobs, fuelFinder, clock, log, settings });
   }
 
   async onModuleInit() {
@@ -31,16 +31,16 @@ export class FuelService {
   async refresh() {
     const tally = new Tally();
     const stored = await loadForecourts(this.fuelFinder.forecourts(), {
-      database: this.database,
+      db: this.db,
       tally,
       // The feed ends in a 404, so a stray 404 would pass for a short list.
-      fewest: (await countStations(this.database)) / 2,
+      fewest: (await countStations(this.db)) / 2,
     });
     this.log.info({ stored, ...tally }, 'fuel prices refreshed');
   }
 
   async around(search) {
-    const { places, hasMore } = await findStations(this.database, search);
+    const { places, hasMore } = await findStations(this.db, search);
     const now = this.clock.now();
     return { places: places.map(place => withOpenings(place, now)), hasMore };
   }

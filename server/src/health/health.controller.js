@@ -7,8 +7,8 @@ import { Database } from '../platform/database.js';
 @RateLimit(false)
 @Dependencies(Database)
 export class HealthController {
-  constructor(database) {
-    this.database = database;
+  constructor(db) {
+    this.db = db;
   }
 
   @Get('health')
@@ -18,7 +18,7 @@ export class HealthController {
 
   @Get('ready')
   async ready() {
-    await this.database.query('SELECT 1');
+    await this.db.query('SELECT 1');
     return { status: 'ready' };
   }
 }

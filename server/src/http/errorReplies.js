@@ -1,6 +1,6 @@
 import { Catch, Dependencies } from '@nestjs/common';
 import { isPassingFault } from '../platform/databaseFaults.js';
-import { LOG } from '../platform/tokens.js';
+import { LOG } from '../platform/injected.js';
 import { Refusal } from './refusal.js';
 import { routeOf } from './requestLog.js';
 

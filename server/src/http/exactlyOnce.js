@@ -19,8 +19,8 @@ const headerRules = object({ [HEADER]: idField() });
 @Injectable()
 @Dependencies(Database, SessionsService)
 class ReplayShield {
-  constructor(database, sessions) {
-    Object.assign(this, { database, sessions });
+  constructor(db, sessions) {
+    Object.assign(this, { db, sessions });
   }
 
   intercept(context, next) {
@@ -38,20 +38,20 @@ class ReplayShield {
 
   async applyOnce(key, apply) {
     // A concurrent copy waits here until the first commits or rolls back.
-    const { rowCount: isFirst } = await this.database.query(
+    const { rowCount: isFirst } = await this.db.query(
       `INSERT INTO applied_writes (user_id, write_id) VALUES ($1, $2)
        ON CONFLICT DO NOTHING`,
       key,
     );
     if (!isFirst) {
-      const first = await this.database.row(
+      const first = await this.db.row(
         'SELECT reply FROM applied_writes WHERE user_id = $1 AND write_id = $2',
         key,
       );
       return first.reply;
     }
     const reply = await apply();
-    await this.database.query(
+    await this.db.query(
       'UPDATE applied_writes SET reply = $3 WHERE user_id = $1 AND write_id = $2',
       [...key, JSON.stringify(reply)],
     );

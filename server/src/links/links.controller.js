@@ -15,7 +15,7 @@ import {
   PROOF_LIFE_MINUTES,
 } from '@zoneahead/core/schemas/account';
 import { Public } from '../http/access.js';
-import { SETTINGS } from '../platform/tokens.js';
+import { SETTINGS } from '../platform/injected.js';
 import { BROKEN_LINK_PAGE, invitationPage, proofPage } from './linkPages.js';
 
 const APP_ID = 'uk.co.zoneahead';

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Refusal } from '../http/refusal.js';
-import { CLIENTS, LOG } from '../platform/tokens.js';
+import { CLIENTS, LOG } from '../platform/injected.js';
 
 const isBadAddress = ({ command, responseCode }) =>
   command === 'RCPT TO' && responseCode >= 500;

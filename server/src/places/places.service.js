@@ -50,20 +50,20 @@ const bestOf = places =>
 @Injectable()
 @Dependencies(Database)
 export class PlacesService {
-  constructor(database) {
-    this.database = database;
+  constructor(db) {
+    this.db = db;
   }
 
   search({ text, near }) {
-    return this.database.transaction(async () => {
-      await skipQueryCompiler(this.database);
+    return this.db.transaction(async () => {
+      await skipQueryCompiler(this.db);
       return bestOf(await this.candidates(text, near)).map(toMatch);
     });
   }
 
   /** Reads the text more loosely only while too little has been found. */
   async candidates(text, near) {
-    const db = this.database;
+    const { db } = this;
     const key = nameKey(text);
     const options = { near, limit: MOST_MATCHES };
     const plain = await findByProbes(db, plainProbes(text), options);
@@ -86,18 +86,18 @@ export class PlacesService {
   /** The town in an address that we lack, or else one spelt something like it. */
   async lastResorts(text, options) {
     const key = nameKey(text);
-    const parts = await findByProbes(this.database, partProbes(text), options);
+    const parts = await findByProbes(this.db, partProbes(text), options);
     const towns = parts.filter(
       ({ kind, name }) =>
         ROUGH_KINDS.includes(kind) && key.includes(nameWords(name)[0]),
     );
     return towns.length || key.length < SHORTEST_GUESS
       ? towns
-      : findSimilarTowns(this.database, key, options);
+      : findSimilarTowns(this.db, key, options);
   }
 
   async nameNear(position) {
-    const nearest = await findNearestSettlement(this.database, position);
+    const nearest = await findNearestSettlement(this.db, position);
     const isNear =
       nearest && metresBetween(position, nearest) < NEIGHBOURHOOD_M;
     return isNear ? nearest.name : null;

@@ -2,7 +2,7 @@ import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { UserId } from '../http/access.js';
 import { appLink } from '../links/appLink.js';
 import { Database } from '../platform/database.js';
-import { SETTINGS } from '../platform/tokens.js';
+import { SETTINGS } from '../platform/injected.js';
 import { tallyReferrals } from './referrals.sql.js';
 
 @Controller('referrals')

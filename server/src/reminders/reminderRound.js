@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DAY_MS } from '@zoneahead/core/time/units';
 import { Database } from '../platform/database.js';
+import { CLOCK } from '../platform/injected.js';
 import { Jobs } from '../platform/jobs.js';
-import { CLOCK } from '../platform/tokens.js';
 import { deleteObsolete, markSent } from './reminders.sql.js';
 
 const JUST_AFTER_NINE = '1 9 * * *';

@@ -3,7 +3,7 @@ import { isInUkBounds } from '@zoneahead/core/geometry/uk';
 import { SECOND_MS } from '@zoneahead/core/time/units';
 import { quoteTrip } from '@zoneahead/core/trips/quoteTrip';
 import { bestWayRound } from '@zoneahead/core/trips/ranking';
-import { CLIENTS, LOG } from '../platform/tokens.js';
+import { CLIENTS, LOG } from '../platform/injected.js';
 import { detours } from '../routing/detours.js';
 import { readRoute } from '../routing/readRoute.js';
 import { RoutingFault } from '../routing/valhallaClient.js';

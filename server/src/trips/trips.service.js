@@ -10,7 +10,7 @@ import {
 } from '@zoneahead/core/trips/tripStatus';
 import { Refusal } from '../http/refusal.js';
 import { Database } from '../platform/database.js';
-import { CLOCK } from '../platform/tokens.js';
+import { CLOCK } from '../platform/injected.js';
 import { findVehicle } from '../vehicles/vehicles.sql.js';
 import { ZonesService } from '../zones/zones.service.js';
 import { insertTrip, listTrips, lockTrip, updateTrip } from './trips.sql.js';
@@ -22,8 +22,8 @@ const MOST_CROSSINGS = 1000;
 @Injectable()
 @Dependencies(Database, ZonesService, CLOCK)
 export class TripsService {
-  constructor(database, zones, clock) {
-    Object.assign(this, { database, zones, clock });
+  constructor(db, zones, clock) {
+    Object.assign(this, { db, zones, clock });
   }
 
   async save(userId, details) {
@@ -34,7 +34,7 @@ export class TripsService {
       throw Refusal.ofField(400, 'invalid', 'routePolyline', message);
     }
     const trip = await this.quote({ ...details, userId, status: 'planned' });
-    const saved = await insertTrip(this.database, trip);
+    const saved = await insertTrip(this.db, trip);
     if (!saved) {
       throw new Refusal(409, 'trip-exists', 'This trip is already saved.');
     }
@@ -46,21 +46,21 @@ export class TripsService {
     if (!isOpen(trip)) {
       throw new Refusal(409, 'trip-closed', `This trip is ${trip.status}.`);
     }
-    return updateTrip(this.database, await this.quote({ ...trip, ...changes }));
+    return updateTrip(this.db, await this.quote({ ...trip, ...changes }));
   }
 
   read(userId, id) {
-    return this.database.transaction(async () => {
+    return this.db.transaction(async () => {
       const trip = await this.lock(userId, id);
       if (!(await this.isStale(trip))) return trip;
       const fresh = await this.quote(trip);
-      await updateTrip(this.database, fresh);
+      await updateTrip(this.db, fresh);
       return fresh;
     });
   }
 
   async page(userId, query) {
-    const rows = await listTrips(this.database, {
+    const rows = await listTrips(this.db, {
       ...query,
       userId,
       missedBefore: this.clock.now() - LATE_START_MS,
@@ -76,7 +76,7 @@ export class TripsService {
   }
 
   async lock(userId, id) {
-    const trip = await lockTrip(this.database, userId, id);
+    const trip = await lockTrip(this.db, userId, id);
     if (!trip) {
       throw new Refusal(404, 'no-such-trip', 'This trip was not found.');
     }
@@ -85,11 +85,7 @@ export class TripsService {
 
   /** A trip outlives its vehicle, and is then priced as if there were none. */
   async quote(trip) {
-    const vehicle = await findVehicle(
-      this.database,
-      trip.userId,
-      trip.vehicleId,
-    );
+    const vehicle = await findVehicle(this.db, trip.userId, trip.vehicleId);
     const table = await this.zones.current();
     return quoteTrip(
       { ...trip, vehicleId: vehicle?.id ?? null },

@@ -9,7 +9,7 @@ import {
 } from '@zoneahead/core/vehicles/garage';
 import { Refusal } from '../http/refusal.js';
 import { Database } from '../platform/database.js';
-import { CLOCK } from '../platform/tokens.js';
+import { CLOCK } from '../platform/injected.js';
 import { qualifyReferral } from '../referrals/referrals.sql.js';
 import { listReminders, storePlan } from '../reminders/reminders.sql.js';
 import { replanReminders } from '../reminders/replanReminders.js';

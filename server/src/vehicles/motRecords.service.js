@@ -3,7 +3,7 @@ import { DAY_MS } from '@zoneahead/core/time/units';
 import { BLANK_VEHICLE, withRecord } from '@zoneahead/core/vehicles/garage';
 import { Refusal } from '../http/refusal.js';
 import { Database } from '../platform/database.js';
-import { CLOCK } from '../platform/tokens.js';
+import { CLOCK } from '../platform/injected.js';
 import { replanReminders } from '../reminders/replanReminders.js';
 import { PacedDvsa } from './dvsa/pacedDvsa.js';
 import * as records from './motRecords.sql.js';

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../platform/database.js';
+import { CLOCK, LOG } from '../platform/injected.js';
 import { Jobs } from '../platform/jobs.js';
-import { CLOCK, LOG } from '../platform/tokens.js';
 import { MotRecordsService } from './motRecords.service.js';
 import { claimDueVehicle } from './vehicles.sql.js';
 

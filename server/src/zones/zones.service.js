@@ -10,7 +10,7 @@ import {
 } from '@zoneahead/core/zones/tableFormat';
 import { Refusal } from '../http/refusal.js';
 import { Database } from '../platform/database.js';
-import { CLOCK } from '../platform/tokens.js';
+import { CLOCK } from '../platform/injected.js';
 import { reviseTable } from './reviseTable.js';
 import {
   lockTable,
@@ -57,15 +57,15 @@ function prepare(table) {
 @Injectable()
 @Dependencies(Database, CLOCK)
 export class ZonesService {
-  constructor(database, clock) {
-    Object.assign(this, { database, clock, cached: null });
+  constructor(db, clock) {
+    Object.assign(this, { db, clock, cached: null });
   }
 
   /** `{ version, zones, index }`, rebuilt when any instance takes an upload. */
   async current() {
-    const version = await readTableVersion(this.database);
+    const version = await readTableVersion(this.db);
     if (this.cached?.version !== version) {
-      const prepared = readTable(this.database).then(prepare);
+      const prepared = readTable(this.db).then(prepare);
       prepared.catch(() => (this.cached = null));
       this.cached = { version, prepared };
     }
@@ -73,20 +73,20 @@ export class ZonesService {
   }
 
   forEditing() {
-    return readTable(this.database);
+    return readTable(this.db);
   }
 
   upload(upload) {
-    const { database, clock } = this;
-    return database.transaction(async () => {
-      await lockTable(database);
-      const table = await readTable(database);
+    const { db, clock } = this;
+    return db.transaction(async () => {
+      await lockTable(db);
+      const table = await readTable(db);
       const changed = reviseTable(table, upload, londonDate(clock.now()));
       let { version } = table;
       if (changed.length) {
         version += 1;
-        await writeRevision(database, changed, version, new Date(clock.now()));
-        requireFitsOnPhones(await readTable(database));
+        await writeRevision(db, changed, version, new Date(clock.now()));
+        requireFitsOnPhones(await readTable(db));
       }
       return { version, changed: changed.map(zone => zone.id) };
     });

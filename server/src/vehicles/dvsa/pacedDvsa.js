@@ -2,8 +2,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SECOND_MS } from '@zoneahead/core/time/units';
 import { Refusal } from '../../http/refusal.js';
+import { CLIENTS } from '../../platform/injected.js';
 import { RateLimits } from '../../platform/rateLimits.js';
-import { CLIENTS } from '../../platform/tokens.js';
 
 // DVSA allows 15 calls a second, bursts of 10 and 500,000 a day. Five a second
 // keeps all three: 10 where two seconds meet, and 432,000 a day.
