@@ -102,6 +102,7 @@ export function reviseTable(table, upload, today) {
       return [];
     }
   });
-  if (faults.length) throw Refusal.ofFaults(faults);
+  // A field's last fault is its most particular one.
+  if (faults.length) throw Refusal.ofFaults([...new Map(faults)]);
   return changed;
 }
