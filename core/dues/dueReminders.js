@@ -7,6 +7,7 @@ import { describePayBy } from '../zones/payment.js';
 import { describeTotal, isInDoubt, priceAt } from './dues.js';
 
 const LAST_CALL_MS = 3 * HOUR_MS;
+const MOST_LISTED = 3;
 
 const URGINGS = {
   'after-drive': 'Remember to pay',
@@ -52,9 +53,13 @@ function wordReminder({ name, fireAt, dues }) {
   const total = describeTotal(dues, fireAt).toLowerCase();
   const lineFor = due =>
     `${itemOf(due, fireAt)}${isInDoubt(due) ? ' if owed' : ''} for ${formatDay(due.day)}. ${describePayBy(due.bill, fireAt)}.`;
+  const lines = dues.slice(0, MOST_LISTED).map(lineFor);
+  if (dues.length > MOST_LISTED) {
+    lines.push(`And ${dues.length - MOST_LISTED} more.`);
+  }
   return {
     title: `${urging}: ${countOf(dues.length, 'charge')}, ${total}`,
-    body: dues.map(lineFor).join('\n'),
+    body: lines.join('\n'),
   };
 }
 

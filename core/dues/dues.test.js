@@ -27,6 +27,16 @@ test("a lorry's two charges share their reminders, across a clock change", () =>
   ]);
 });
 
+test("a fleet's reminder totals every charge, and lists three", () => {
+  const fleet = Array(8).fill(due('london-ulez', '2027-01-12 10:00'));
+  const [{ title, body }] = remindersFor(fleet);
+  expect(title).toBe('Last day to pay: 8 charges, £100');
+  expect(body.split('\n')).toEqual([
+    ...Array(3).fill(expect.stringContaining('£12.50 for Tue 12 Jan')),
+    'And 5 more.',
+  ]);
+});
+
 test.each([
   ['2027-01-12 12:00', 'Wed 09:00'],
   ['2027-01-13 01:00', 'Wed 22:00'],
