@@ -1,7 +1,7 @@
 import { roadInto } from '../dev/phone/straightRoad.js';
 import { endDrive, travel, untilDriving } from './support/driving.js';
 import { expect, test } from './support/fixtures.js';
-import { cardFor } from './support/garageSteps.js';
+import { cardFor, shown } from './support/garageSteps.js';
 import { inspectScreen } from './support/inspectScreen.js';
 import { button, openTab, signIn } from './support/steps.js';
 import { leaveAt, priceTrip } from './support/tripSteps.js';
@@ -14,7 +14,10 @@ test('with charges to pay and a trip ahead, three vehicles still fit the first s
   phone,
   driver,
 }) => {
-  await addKnownVehicle(driver, 'LM63XKD', { insuranceExpiry: '2027-10-02' });
+  await addKnownVehicle(driver, 'LM63XKD', {
+    insuranceExpiry: '2027-10-02',
+    euroStandard: 5,
+  });
   await addKnownVehicle(driver, 'YR19HWT', { insuranceExpiry: '2027-09-09' });
   await addKnownVehicle(driver, 'BD15PXN', {
     category: 'van',
@@ -44,5 +47,8 @@ test('with charges to pay and a trip ahead, three vehicles still fit the first s
   for (const name of ['Next trip', /Work van.*MOT/, /Golf.*MOT/]) {
     await expect(cardFor(page, name)).toBeInViewport({ ratio: 1 });
   }
+  const lastFigure = await shown(page, '263 days left').boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  expect(lastFigure.y + lastFigure.height).toBeLessThan(tabBar.y);
   await inspectScreen(page, 'home-household');
 });

@@ -53,7 +53,9 @@ export default function DueRow({ due }) {
                 />
               )}
             </Row>
-            <Words kind="rowTitle">{describeTotal([due], now)}</Words>
+            <Words kind="rowTitle" style={styles.price}>
+              {describeTotal([due], now)}
+            </Words>
           </Row>
           <Words
             kind="caption"
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
   },
   headline: { columnGap: space.sm, alignItems: 'flex-start' },
   subject: { columnGap: space.sm, flexShrink: 1 },
+  price: { flexShrink: 0 },
   plate: { alignSelf: 'center' },
   actions: { paddingVertical: space.sm },
 });

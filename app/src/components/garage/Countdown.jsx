@@ -46,7 +46,7 @@ export default function Countdown({ deadline, isDense, style }) {
         <Words muted kind="label">
           {basis === 'first' ? 'First MOT' : DEADLINE_NAMES[kind]}
         </Words>
-        <Words kind={isDense ? 'largeTitle' : 'statistic'} color={ink}>
+        <Words kind={isDense ? 'title' : 'statistic'} color={ink}>
           {figure}
           <Words kind="label" color={ink}>
             {unit}

@@ -89,8 +89,8 @@ export default memo(DeadlineCard);
 const styles = StyleSheet.create({
   dense: { gap: space.xs, padding: space.md, paddingVertical: space.sm + 2 },
   shrink: { flexShrink: 1 },
-  paired: { flexDirection: 'row', gap: space.lg },
+  paired: { flexDirection: 'row', gap: space.md },
   stacked: { gap: space.sm },
-  mot: { flex: 6 },
-  insurance: { flex: 7 },
+  mot: { flex: 4 },
+  insurance: { flex: 5 },
 });
