@@ -31,7 +31,7 @@ export class FuelService {
   async refresh() {
     const tally = new Tally();
     const stored = await loadForecourts(this.fuelFinder.forecourts(), {
-      db: this.db,
+      database: this.db,
       tally,
       // The feed ends in a 404, so a stray 404 would pass for a short list.
       fewest: (await countStations(this.db)) / 2,
