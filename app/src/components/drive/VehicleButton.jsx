@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { formatRegistration } from '@zoneahead/core/format/registration';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
@@ -15,35 +14,32 @@ import VehiclePicker from '../garage/VehiclePicker';
 export default function VehicleButton({ onLeave }) {
   const styles = useSheet();
   const { vehicle, chooseVehicle } = useDrive();
-  const [isPicking, setIsPicking] = useState(false);
   return (
-    <>
-      <Tappable
-        aria-label={
-          vehicle &&
-          `Vehicle: ${vehicleName(vehicle)}, ${formatRegistration(vehicle.registration)}`
-        }
-        onPress={() => setIsPicking(true)}
-        style={styles.button}
-      >
-        {vehicle ? (
-          <View>
-            <NumberPlate registration={vehicle.registration} size={13} />
-          </View>
-        ) : (
-          <Words kind="strong">No vehicle</Words>
-        )}
-        <Glyph name="chevron-down" size={20} />
-      </Tappable>
-      {isPicking && (
-        <VehiclePicker
-          value={vehicle?.id}
-          onChange={chooseVehicle}
-          onClose={() => setIsPicking(false)}
-          onLeave={onLeave}
-        />
+    <VehiclePicker
+      value={vehicle?.id}
+      onChange={chooseVehicle}
+      onLeave={onLeave}
+    >
+      {open => (
+        <Tappable
+          aria-label={
+            vehicle &&
+            `Vehicle: ${vehicleName(vehicle)}, ${formatRegistration(vehicle.registration)}`
+          }
+          onPress={open}
+          style={styles.button}
+        >
+          {vehicle ? (
+            <View>
+              <NumberPlate registration={vehicle.registration} size={13} />
+            </View>
+          ) : (
+            <Words kind="strong">No vehicle</Words>
+          )}
+          <Glyph name="chevron-down" size={20} />
+        </Tappable>
       )}
-    </>
+    </VehiclePicker>
   );
 }
 

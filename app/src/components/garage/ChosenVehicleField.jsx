@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { useGarage } from '../../hooks/useGarage';
 import PickerField from '../common/PickerField';
@@ -6,23 +5,17 @@ import VehiclePicker from './VehiclePicker';
 
 export default function ChosenVehicleField() {
   const { vehicles, chosen, choose } = useGarage();
-  const [isPicking, setIsPicking] = useState(false);
   if (vehicles.length < 2) return null;
   return (
-    <>
-      <PickerField
-        label="Warnings and prices are for"
-        icon="swap-horizontal"
-        text={vehicleName(chosen)}
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <VehiclePicker
-          value={chosen.id}
-          onChange={choose}
-          onClose={() => setIsPicking(false)}
+    <VehiclePicker value={chosen.id} onChange={choose}>
+      {open => (
+        <PickerField
+          label="Warnings and prices are for"
+          icon="swap-horizontal"
+          text={vehicleName(chosen)}
+          onPress={open}
         />
       )}
-    </>
+    </VehiclePicker>
   );
 }

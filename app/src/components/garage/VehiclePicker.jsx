@@ -14,11 +14,7 @@ import { CATEGORY_ICONS } from './vehicleLooks';
 
 const VEHICLES_AT_FIRST = 8;
 
-/**
- * `value` is a vehicle's id. A pick calls `onChange(id)`, then `onClose()`.
- * `onLeave` lets a sheet underneath close before Add vehicle opens.
- */
-export default function VehiclePicker({ value, onChange, onClose, onLeave }) {
+function VehicleSheet({ value, onChange, onClose, onLeave }) {
   const navigation = useNavigation();
   const { vehicles } = useGarage();
   const [isWhole, setIsWhole] = useState(false);
@@ -75,5 +71,19 @@ export default function VehiclePicker({ value, onChange, onClose, onLeave }) {
         }}
       />
     </Sheet>
+  );
+}
+
+/**
+ * Draws `children(open)`, and the sheet once it is opened. `value` is a
+ * vehicle's id. `onLeave` lets a sheet underneath close before Add vehicle opens.
+ */
+export default function VehiclePicker({ children, ...sheet }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      {children(() => setIsOpen(true))}
+      {isOpen && <VehicleSheet {...sheet} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { wordTally } from '@zoneahead/core/vehicles/zonesAffecting';
 import { radius, size, space } from '../../config/tokens';
@@ -53,25 +52,19 @@ function Standing({ name, detail, types = [], icon, onPress }) {
 }
 
 function OwnStanding({ vehicle, onChange }) {
-  const [isPicking, setIsPicking] = useState(false);
   const tally = useZonesAffecting(vehicle);
   return (
-    <>
-      <Standing
-        name={vehicleName(vehicle)}
-        detail={dotted(...wordTally(tally).map(({ label }) => label))}
-        types={tally.types}
-        icon="chevron-down"
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <VehiclePicker
-          value={vehicle.id}
-          onChange={onChange}
-          onClose={() => setIsPicking(false)}
+    <VehiclePicker value={vehicle.id} onChange={onChange}>
+      {open => (
+        <Standing
+          name={vehicleName(vehicle)}
+          detail={dotted(...wordTally(tally).map(({ label }) => label))}
+          types={tally.types}
+          icon="chevron-down"
+          onPress={open}
         />
       )}
-    </>
+    </VehiclePicker>
   );
 }
 

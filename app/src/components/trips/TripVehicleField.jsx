@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { formatRegistration } from '@zoneahead/core/format/registration';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import PickerField from '../common/PickerField';
@@ -14,27 +13,21 @@ const describe = vehicle =>
   ].join(' · ');
 
 export default function TripVehicleField({ vehicle, onChange }) {
-  const [isPicking, setIsPicking] = useState(false);
   return (
-    <>
-      <PickerField
-        label="Vehicle"
-        icon={CATEGORY_ICONS[vehicle?.category ?? 'car']}
-        text={vehicle && describe(vehicle)}
-        emptyText="No vehicle yet"
-        hint={
-          !vehicle &&
-          'Until you choose one, prices are for a car that misses the emission standard.'
-        }
-        onPress={() => setIsPicking(true)}
-      />
-      {isPicking && (
-        <VehiclePicker
-          value={vehicle?.id}
-          onChange={onChange}
-          onClose={() => setIsPicking(false)}
+    <VehiclePicker value={vehicle?.id} onChange={onChange}>
+      {open => (
+        <PickerField
+          label="Vehicle"
+          icon={CATEGORY_ICONS[vehicle?.category ?? 'car']}
+          text={vehicle && describe(vehicle)}
+          emptyText="No vehicle yet"
+          hint={
+            !vehicle &&
+            'Until you choose one, prices are for a car that misses the emission standard.'
+          }
+          onPress={open}
         />
       )}
-    </>
+    </VehiclePicker>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatRegistration } from '@zoneahead/core/format/registration';
 import { size } from '../../config/tokens';
@@ -12,7 +11,6 @@ const NONE = 'No vehicle';
 
 /** The vehicle whose charges are shown. Given `onChange`, a tap picks another. */
 export default function VehicleSwitch({ vehicle, plateSize, color, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
   const name = vehicle ? formatRegistration(vehicle.registration) : NONE;
   const plate = vehicle ? (
     <NumberPlate
@@ -25,23 +23,18 @@ export default function VehicleSwitch({ vehicle, plateSize, color, onChange }) {
   );
   if (!onChange) return plate;
   return (
-    <>
-      <Tappable
-        aria-label={`Zone charges for ${name}. Change vehicle`}
-        style={styles.opener}
-        onPress={() => setIsOpen(true)}
-      >
-        {plate}
-        <Glyph name="chevron-down" color={color} />
-      </Tappable>
-      {isOpen && (
-        <VehiclePicker
-          value={vehicle?.id}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
+    <VehiclePicker value={vehicle?.id} onChange={onChange}>
+      {open => (
+        <Tappable
+          aria-label={`Zone charges for ${name}. Change vehicle`}
+          style={styles.opener}
+          onPress={open}
+        >
+          {plate}
+          <Glyph name="chevron-down" color={color} />
+        </Tappable>
       )}
-    </>
+    </VehiclePicker>
   );
 }
 

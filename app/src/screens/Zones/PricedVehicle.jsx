@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import Glyph from '../../components/common/Glyph';
 import NumberPlate from '../../components/common/NumberPlate';
@@ -16,44 +15,38 @@ import { usePalette } from '../../hooks/usePalette';
 export default function PricedVehicle({ onAdd }) {
   const { hero, onHero, onHeroMuted, good } = usePalette();
   const { chosen, choose } = useGarage();
-  const [isPicking, setIsPicking] = useState(false);
   const Line = useIsCramped() ? Column : Row;
   return (
-    <>
-      <Panel
-        style={{ backgroundColor: hero }}
-        onPress={chosen ? () => setIsPicking(true) : onAdd}
-      >
-        <Line>
-          <Glyph
-            name={CATEGORY_ICONS[chosen?.category ?? 'car']}
-            size={36}
-            color={onHero}
-          />
-          <Column fill gap="xs">
-            <Words kind="title" color={onHero} numberOfLines={2}>
-              {chosen ? vehicleName(chosen) : 'No vehicle yet'}
-            </Words>
-            {chosen ? (
-              <NumberPlate registration={chosen.registration} size={13} />
-            ) : (
-              <Words kind="detail" color={onHeroMuted}>
-                These prices are for an older car.
+    <VehiclePicker value={chosen?.id} onChange={choose}>
+      {open => (
+        <Panel
+          style={{ backgroundColor: hero }}
+          onPress={chosen ? open : onAdd}
+        >
+          <Line>
+            <Glyph
+              name={CATEGORY_ICONS[chosen?.category ?? 'car']}
+              size={36}
+              color={onHero}
+            />
+            <Column fill gap="xs">
+              <Words kind="title" color={onHero} numberOfLines={2}>
+                {chosen ? vehicleName(chosen) : 'No vehicle yet'}
               </Words>
-            )}
-          </Column>
-          <Words kind="strong" color={good.solid}>
-            {chosen ? 'Change' : 'Add yours'}
-          </Words>
-        </Line>
-      </Panel>
-      {isPicking && (
-        <VehiclePicker
-          value={chosen?.id}
-          onChange={choose}
-          onClose={() => setIsPicking(false)}
-        />
+              {chosen ? (
+                <NumberPlate registration={chosen.registration} size={13} />
+              ) : (
+                <Words kind="detail" color={onHeroMuted}>
+                  These prices are for an older car.
+                </Words>
+              )}
+            </Column>
+            <Words kind="strong" color={good.solid}>
+              {chosen ? 'Change' : 'Add yours'}
+            </Words>
+          </Line>
+        </Panel>
       )}
-    </>
+    </VehiclePicker>
   );
 }
