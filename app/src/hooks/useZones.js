@@ -6,6 +6,7 @@ import {
   selectZones,
 } from '../store/slices/zoneTable';
 import { useRemote } from './useRemote';
+import { useTask } from './useTask';
 
 export function useZones() {
   const zones = useSelector(selectZones);
@@ -26,3 +27,5 @@ export function useAwaitedZones() {
   const { isLoaded } = useZones();
   return { isLoaded, ...useRemote(refreshZoneTable, isLoaded ? null : {}) };
 }
+
+export const useZoneDownload = () => useTask(refreshZoneTable);

@@ -1,5 +1,5 @@
 import { useDeviceAccess } from '../../hooks/useDeviceAccess';
-import { useZoneDownload } from '../../hooks/useZoneDownload';
+import { useZoneDownload } from '../../hooks/useZones';
 import ActionButton from '../common/ActionButton';
 import MenuRow from '../common/MenuRow';
 import Pill from '../common/Pill';

@@ -9,7 +9,7 @@ import { usePointLabel } from '../../hooks/usePlaceSearch';
 import { useZoneAreas } from '../../hooks/useZoneAreas';
 import ActionButton from '../common/ActionButton';
 import CarPuck from '../map/CarPuck';
-import PlacePin from '../places/PlacePin';
+import PlacePin from '../map/PlacePin';
 
 const FRAMED_PINS = 10;
 const FIRST_ZOOM = 13;

@@ -16,12 +16,20 @@ export default function PlaceSearch(props) {
   // State lives inside the Portal, which would hand typed text on a frame late.
   return (
     <Portal>
-      <Finder {...props} />
+      <SearchCover {...props} />
     </Portal>
   );
 }
 
-function Finder({ title, around, vehicle, time, onPick, onPickHere, onClose }) {
+function SearchCover({
+  title,
+  around,
+  vehicle,
+  time,
+  onPick,
+  onPickHere,
+  onClose,
+}) {
   const [text, setText] = useState('');
   const [isOnMap, setIsOnMap] = useState(false);
   const search = usePlaceSearch(text, around);

@@ -11,7 +11,7 @@ import { useZones } from '../../hooks/useZones';
 import ActionButton from '../common/ActionButton';
 import Words from '../common/Words';
 import Column from '../layout/Column';
-import PlacePin from './PlacePin';
+import PlacePin from '../map/PlacePin';
 
 const WHOLE_UK = { lat: 54.2, lng: -3, zoom: 5.5 };
 const TOWN_ZOOM = 13;

@@ -4,12 +4,12 @@ import { isOpen } from '@zoneahead/core/trips/tripStatus';
 import { radius, space } from '../../config/tokens';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Words from '../common/Words';
+import VehicleSwitch from '../garage/VehicleSwitch';
 import Column from '../layout/Column';
 import NavyHero from '../layout/NavyHero';
 import Row from '../layout/Row';
 import DepartureSwitch from './DepartureSwitch';
 import { describeLength, nameFees } from './tripWording';
-import VehicleSwitch from './VehicleSwitch';
 
 function nameFigure(trip, isChanging) {
   if (isChanging) return 'Updating…';

@@ -7,8 +7,8 @@ import { brand } from '../../config/palettes';
 import { radius } from '../../config/tokens';
 import Glyph from '../common/Glyph';
 import ZoneRoundel from '../common/ZoneRoundel';
-import MapTag from '../nearby/MapTag';
-import PlacePin from '../places/PlacePin';
+import MapTag from '../map/MapTag';
+import PlacePin from '../map/PlacePin';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
 
 const SIGN_DP = 30;

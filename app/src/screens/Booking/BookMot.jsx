@@ -6,10 +6,10 @@ import {
 import { roughNationAt } from '@zoneahead/core/geometry/nations';
 import { PARTNER_RADIUS_M } from '@zoneahead/core/nearby/radii';
 import VehicleGone from '../../components/garage/VehicleGone';
+import MapTag from '../../components/map/MapTag';
 import BookingIntro from '../../components/nearby/BookingIntro';
 import DvaAdvice from '../../components/nearby/DvaAdvice';
 import Finder from '../../components/nearby/Finder';
-import MapTag from '../../components/nearby/MapTag';
 import PartnerCard from '../../components/nearby/PartnerCard';
 import SharingSheet from '../../components/nearby/SharingSheet';
 import { useMotBooking } from '../../hooks/useMotBooking';

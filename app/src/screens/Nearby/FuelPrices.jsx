@@ -7,9 +7,9 @@ import {
 } from '@zoneahead/core/nearby/fuelPrices';
 import { FUEL_RADIUS_M } from '@zoneahead/core/nearby/radii';
 import Choices from '../../components/common/Choices';
+import MapTag from '../../components/map/MapTag';
 import Finder from '../../components/nearby/Finder';
 import ForecourtCard from '../../components/nearby/ForecourtCard';
-import MapTag from '../../components/nearby/MapTag';
 import SourceCredit from '../../components/nearby/SourceCredit';
 import { useDirections } from '../../hooks/useDirections';
 import { useGarage } from '../../hooks/useGarage';

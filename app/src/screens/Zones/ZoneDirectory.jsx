@@ -8,6 +8,8 @@ import StateMessage from '../../components/common/StateMessage';
 import Words from '../../components/common/Words';
 import Page from '../../components/layout/Page';
 import Section from '../../components/layout/Section';
+import { directoryItems } from '../../components/zones/directoryItems';
+import DirectoryVehicle from '../../components/zones/DirectoryVehicle';
 import ZoneRow from '../../components/zones/ZoneRow';
 import ZoneSheet from '../../components/zones/ZoneSheet';
 import { radius, space } from '../../config/tokens';
@@ -16,8 +18,6 @@ import { useGarage } from '../../hooks/useGarage';
 import { useMinute } from '../../hooks/useMinute';
 import { themedSheet } from '../../hooks/usePalette';
 import { useAwaitedZones, useZones } from '../../hooks/useZones';
-import { directoryItems } from './directoryItems';
-import PricedVehicle from './PricedVehicle';
 
 function AwaitingZones() {
   const { isLoading, fault, retry } = useAwaitedZones();
@@ -82,7 +82,7 @@ export default function ZoneDirectory({ navigation }) {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom }}
           ListHeaderComponent={
-            <PricedVehicle onAdd={() => navigation.navigate('AddVehicle')} />
+            <DirectoryVehicle onAdd={() => navigation.navigate('AddVehicle')} />
           }
           renderItem={({ item }) => (
             <DirectoryItem item={item} vehicle={chosen} onOpen={setOpenId} />

@@ -5,7 +5,7 @@ import Glyph from '../common/Glyph';
 import NumberPlate from '../common/NumberPlate';
 import Pill from '../common/Pill';
 import Tappable from '../common/Tappable';
-import VehiclePicker from '../garage/VehiclePicker';
+import VehiclePicker from './VehiclePicker';
 
 const NONE = 'No vehicle';
 

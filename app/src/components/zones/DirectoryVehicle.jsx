@@ -1,18 +1,18 @@
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
-import Glyph from '../../components/common/Glyph';
-import NumberPlate from '../../components/common/NumberPlate';
-import Panel from '../../components/common/Panel';
-import Words from '../../components/common/Words';
-import { CATEGORY_ICONS } from '../../components/garage/vehicleLooks';
-import VehiclePicker from '../../components/garage/VehiclePicker';
-import Column from '../../components/layout/Column';
-import Row from '../../components/layout/Row';
 import { useGarage } from '../../hooks/useGarage';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
+import Glyph from '../common/Glyph';
+import NumberPlate from '../common/NumberPlate';
+import Panel from '../common/Panel';
+import Words from '../common/Words';
+import { CATEGORY_ICONS } from '../garage/vehicleLooks';
+import VehiclePicker from '../garage/VehiclePicker';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
 
 /** The vehicle that the directory is for. A tap chooses another. */
-export default function PricedVehicle({ onAdd }) {
+export default function DirectoryVehicle({ onAdd }) {
   const { hero, onHero, onHeroMuted, good } = usePalette();
   const { chosen, choose } = useGarage();
   const Line = useIsCramped() ? Column : Row;

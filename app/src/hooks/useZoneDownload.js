@@ -1,4 +1,0 @@
-import { refreshZoneTable } from '../store/slices/zoneTable';
-import { useTask } from './useTask';
-
-export const useZoneDownload = () => useTask(refreshZoneTable);
