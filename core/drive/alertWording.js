@@ -1,6 +1,6 @@
 import { formatMetres } from '../format/amounts.js';
 import { sayMetres } from '../format/speech.js';
-import { capitalise } from '../format/words.js';
+import { capitalise, dotted } from '../format/words.js';
 import { chargingDay, windowsOn } from '../zones/hours.js';
 import {
   describeStatus,
@@ -55,7 +55,7 @@ function describeAlert(alert, context) {
     ...cost,
     isQuiet,
     lead,
-    note: capitalise([...notes, gap.note].filter(Boolean).join(' · ')),
+    note: capitalise(dotted(...notes, gap.note)),
     status: describeStatus(zone, context.now),
     hours: hoursLines(zone),
     hoursToday: describeWindows(

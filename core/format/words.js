@@ -8,3 +8,10 @@ export const listOf = items =>
 
 /** Keeps words together on one line. */
 export const unbroken = text => text.replaceAll(' ', '\u00a0');
+
+/** a · b · c, passing over any that are empty. */
+export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
+
+/** The same, but a line wraps only between the facts. */
+export const dottedUnbroken = (...facts) =>
+  facts.filter(Boolean).map(unbroken).join('\u00a0· ');

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { dotted } from '@zoneahead/core/format/words';
 import {
   DRIVE_TEXT_GROWTH,
   radius,
@@ -15,8 +16,6 @@ import ZoneRoundel from '../common/ZoneRoundel';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
-
-const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 function LeadAlert({ alert, onDismiss }) {
   const { tone, icon } = OUTCOME_LOOKS[alert.outcome];

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeTotal, isOverdue } from '@zoneahead/core/dues/dues';
 import { formatDay, formatDayFrom } from '@zoneahead/core/format/dates';
-import { capitalise } from '@zoneahead/core/format/words';
+import { capitalise, dotted } from '@zoneahead/core/format/words';
 import { describeNextDeadline } from '@zoneahead/core/zones/payment';
 import { size, space } from '../../config/tokens';
 import { useDueMarker } from '../../hooks/useDues';
@@ -61,7 +61,7 @@ export default function DueRow({ due }) {
             kind="caption"
             color={isOverdue(due, now) ? danger.ink : muted}
           >
-            {facts.filter(Boolean).join(' · ')}
+            {dotted(...facts)}
           </Words>
         </Column>
         <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} color={muted} />

@@ -1,5 +1,6 @@
 import { formatCount } from '@zoneahead/core/format/amounts';
 import { formatDate } from '@zoneahead/core/format/dates';
+import { dotted } from '@zoneahead/core/format/words';
 import { londonDate } from '@zoneahead/core/time/london';
 import { plainDefect } from '@zoneahead/core/vehicles/motTests';
 import { usePalette } from '../../hooks/usePalette';
@@ -36,14 +37,14 @@ function Defect({ type, text }) {
 }
 
 const describe = ({ completedDate, odometerValue, odometerUnit }) =>
-  [
+  dotted(
     completedDate
       ? formatDate(londonDate(Date.parse(completedDate)))
       : 'Undated',
     odometerValue === null
       ? 'no mileage recorded'
       : `${formatCount(odometerValue)} ${odometerUnit === 'KM' ? 'km' : 'miles'}`,
-  ].join(' · ');
+  );
 
 export default function MotTestStep({ test, isLast }) {
   const { label, ...look } = RESULTS[test.result];

@@ -1,3 +1,4 @@
+import { dotted } from '@zoneahead/core/format/words';
 import { hasFailedLatestMot } from '@zoneahead/core/vehicles/motTests';
 import {
   CATEGORY_NAMES,
@@ -67,10 +68,8 @@ export const warningsFor = vehicle =>
 /** 2013 · Diesel · Car */
 export const describeVehicle = vehicle =>
   MISSING_RECORD[vehicle.lookupStatus] ??
-  [
+  dotted(
     vehicle.firstUsedDate?.slice(0, 4),
     vehicle.fuelType !== 'other' && FUEL_NAMES[vehicle.fuelType],
     CATEGORY_NAMES[vehicle.category],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );

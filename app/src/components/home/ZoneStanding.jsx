@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { dottedUnbroken } from '@zoneahead/core/format/words';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { wordTally } from '@zoneahead/core/vehicles/zonesAffecting';
 import { radius, size, space } from '../../config/tokens';
@@ -12,7 +13,6 @@ import ZoneRoundel from '../common/ZoneRoundel';
 import VehiclePicker from '../garage/VehiclePicker';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
-import { dotted } from '../trips/tripWording';
 
 function Standing({ name, detail, types = [], icon, onPress }) {
   const styles = useSheet();
@@ -58,7 +58,7 @@ function OwnStanding({ vehicle, onChange }) {
       {open => (
         <Standing
           name={vehicleName(vehicle)}
-          detail={dotted(...wordTally(tally).map(({ label }) => label))}
+          detail={dottedUnbroken(...wordTally(tally).map(({ label }) => label))}
           types={tally.types}
           icon="chevron-down"
           onPress={open}

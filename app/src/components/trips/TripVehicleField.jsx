@@ -1,16 +1,17 @@
 import { formatRegistration } from '@zoneahead/core/format/registration';
+import { dotted } from '@zoneahead/core/format/words';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import PickerField from '../common/PickerField';
 import { CATEGORY_ICONS } from '../garage/vehicleLooks';
 import VehiclePicker from '../garage/VehiclePicker';
 
 const describe = vehicle =>
-  [
+  dotted(
     ...new Set([
       vehicleName(vehicle),
       formatRegistration(vehicle.registration),
     ]),
-  ].join(' · ');
+  );
 
 export default function TripVehicleField({ vehicle, onChange }) {
   return (

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { countOf, formatPence } from '@zoneahead/core/format/amounts';
+import { dottedUnbroken } from '@zoneahead/core/format/words';
 import { describeHours } from '@zoneahead/core/zones/hoursWording';
 import { ZONE_TYPE_NAMES } from '@zoneahead/core/zones/zoneDefaults';
 import { size } from '../../config/tokens';
@@ -13,7 +14,7 @@ import Words from '../common/Words';
 import ZoneRoundel from '../common/ZoneRoundel';
 import Row from '../layout/Row';
 import { OUTCOME_LOOKS } from '../zones/outcomeLooks';
-import { clockOnTrip, dotted } from './tripWording';
+import { clockOnTrip } from './tripWording';
 
 function explainTiming({ zone, active, activeAtDeparture, outcome, days }) {
   return [
@@ -65,7 +66,7 @@ export default function ZoneStep({ hit, trip, onOpen, onCheckVehicle }) {
           </Words>
         </Row>
         <Words muted kind="detail">
-          {isCramped ? facts.join('\n') : dotted(...facts)}
+          {isCramped ? facts.join('\n') : dottedUnbroken(...facts)}
         </Words>
       </Tappable>
       <Row wrap gap="xs">

@@ -5,7 +5,11 @@ import {
   formatPence,
 } from '@zoneahead/core/format/amounts';
 import { formatMoment } from '@zoneahead/core/format/dates';
-import { capitalise, listOf, unbroken } from '@zoneahead/core/format/words';
+import {
+  capitalise,
+  dottedUnbroken,
+  listOf,
+} from '@zoneahead/core/format/words';
 import {
   formatLondon,
   londonClock,
@@ -14,14 +18,11 @@ import {
 import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
 import { durationOf } from '@zoneahead/core/trips/timedRoute';
 
-/** Facts on one line, which wraps only between them. */
-export const dotted = (...facts) => facts.map(unbroken).join('\u00a0· ');
-
 export const describeDeparture = (trip, now) =>
   capitalise(formatMoment(trip.departAt, now));
 
 export const describeLength = trip =>
-  dotted(formatDuration(durationOf(trip)), formatMiles(trip.distanceM));
+  dottedUnbroken(formatDuration(durationOf(trip)), formatMiles(trip.distanceM));
 
 /** "10:24", with the day when it is not that of departure. */
 export const clockOnTrip = (time, { departAt }) =>
