@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { judgeCompliance } from '@zoneahead/core/vehicles/compliance';
 import { euroName } from '@zoneahead/core/vehicles/complianceStandards';
 import { isOfHistoricAge } from '@zoneahead/core/vehicles/deadlines';
+import { EURO_LEVELS } from '@zoneahead/core/vehicles/kinds';
 import { useToday } from '../../hooks/useToday';
 import LinkButton from '../common/LinkButton';
 import RowGroup from '../common/RowGroup';
@@ -19,7 +20,7 @@ const ANSWERS = [
 ];
 
 const euroOptions = category => [
-  ...[1, 2, 3, 4, 5, 6, 7].map(value => ({
+  ...EURO_LEVELS.map(value => ({
     value,
     label: euroName(value, category),
   })),

@@ -1,4 +1,4 @@
-import { FUEL_NAMES } from '@zoneahead/core/vehicles/kinds';
+import { ENGINES, FUEL_NAMES } from '@zoneahead/core/vehicles/kinds';
 import { useToday } from '../../hooks/useToday';
 import TextField from '../common/TextField';
 import Section from '../layout/Section';
@@ -8,9 +8,7 @@ const FUELS = Object.entries(FUEL_NAMES).map(([value, label]) => ({
   value,
   label,
 }));
-const ENGINES = FUELS.filter(({ value }) =>
-  ['petrol', 'diesel'].includes(value),
-);
+const HYBRID_FUELS = FUELS.filter(({ value }) => ENGINES.includes(value));
 
 /** The facts that DVSA would supply, for typing by hand. */
 export default function RecordFields({ control, vehicle }) {
@@ -28,7 +26,7 @@ export default function RecordFields({ control, vehicle }) {
           control={control}
           name="hybridFuel"
           label="The hybrid's engine"
-          options={ENGINES}
+          options={HYBRID_FUELS}
         />
       )}
       <TextField

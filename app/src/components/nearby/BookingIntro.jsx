@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { formatDate } from '@zoneahead/core/format/dates';
-import { londonDate } from '@zoneahead/core/time/london';
 import { earliestRetest } from '@zoneahead/core/vehicles/deadlines';
 import { vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { space } from '../../config/tokens';
-import { useMinute } from '../../hooks/useMinute';
+import { useToday } from '../../hooks/useToday';
 import Notice from '../common/Notice';
 import NumberPlate from '../common/NumberPlate';
 import Words from '../common/Words';
@@ -41,7 +40,7 @@ export default function BookingIntro({
   motExpiry,
   isInNorthernIreland,
 }) {
-  const today = londonDate(useMinute());
+  const today = useToday();
   return (
     <Column style={styles.intro}>
       <Row wrap>

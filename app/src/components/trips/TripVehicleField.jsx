@@ -1,6 +1,6 @@
 import { formatRegistration } from '@zoneahead/core/format/registration';
 import { dotted } from '@zoneahead/core/format/words';
-import { vehicleName } from '@zoneahead/core/vehicles/kinds';
+import { categoryOf, vehicleName } from '@zoneahead/core/vehicles/kinds';
 import PickerField from '../common/PickerField';
 import { CATEGORY_ICONS } from '../garage/vehicleLooks';
 import VehiclePicker from '../garage/VehiclePicker';
@@ -19,7 +19,7 @@ export default function TripVehicleField({ vehicle, onChange }) {
       {open => (
         <PickerField
           label="Vehicle"
-          icon={CATEGORY_ICONS[vehicle?.category ?? 'car']}
+          icon={CATEGORY_ICONS[categoryOf(vehicle)]}
           text={vehicle && describe(vehicle)}
           emptyText="No vehicle yet"
           hint={

@@ -1,4 +1,4 @@
-import { vehicleName } from '@zoneahead/core/vehicles/kinds';
+import { categoryOf, vehicleName } from '@zoneahead/core/vehicles/kinds';
 import { useGarage } from '../../hooks/useGarage';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { usePalette } from '../../hooks/usePalette';
@@ -25,7 +25,7 @@ export default function DirectoryVehicle({ onAdd }) {
         >
           <Line>
             <Glyph
-              name={CATEGORY_ICONS[chosen?.category ?? 'car']}
+              name={CATEGORY_ICONS[categoryOf(chosen)]}
               size={36}
               color={onHero}
             />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { REMINDER_CLOCK } from '@zoneahead/core/vehicles/reminders';
 import ActionButton from '../../components/common/ActionButton';
 import MenuRow from '../../components/common/MenuRow';
 import RowGroup from '../../components/common/RowGroup';
@@ -23,7 +24,7 @@ const FIRST_VISIT = (
       <MenuRow
         icon="bell-ring"
         title="MOT and insurance reminders"
-        detail="In good time, at 09:00"
+        detail={`In good time, at ${REMINDER_CLOCK}`}
       />
       <MenuRow
         icon="clipboard-text-clock"
