@@ -1,6 +1,7 @@
 /**
- * Why a request failed. `kind` is offline, timeout or server (network faults,
- * worth retrying), refused, or signed-out. `message` is for the driver.
+ * Why a request failed. `kind` is offline, timeout or server (network faults),
+ * refused, or signed-out. One that `isPassing` is worth trying again later.
+ * `message` is for the driver.
  */
 export class RequestFault extends Error {
   constructor(kind, message, details) {
@@ -8,6 +9,7 @@ export class RequestFault extends Error {
     Object.assign(this, details);
     this.kind = kind;
     this.isNetwork = ['offline', 'timeout', 'server'].includes(kind);
+    this.isPassing = this.isNetwork || this.status === 429;
   }
 }
 

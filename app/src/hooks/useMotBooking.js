@@ -1,12 +1,11 @@
-import { useDispatch } from 'react-redux';
 import { dueDatesOf } from '@zoneahead/core/vehicles/deadlines';
 import { recordBookingReferral } from '../store/slices/nearby';
-import { toastProblem } from '../utils/toasts';
 import { useProfile } from './useProfile';
+import { useWrite } from './useWrite';
 
 /** The `details` that a booking page can be given, and how to record a visit. */
 export function useMotBooking(vehicle) {
-  const dispatch = useDispatch();
+  const write = useWrite();
   const { name, email, postcode } = useProfile().profile ?? {};
   const [{ dueDate: motExpiry }] = dueDatesOf(vehicle);
   return {
@@ -17,9 +16,6 @@ export function useMotBooking(vehicle) {
       postcode,
       motExpiry,
     },
-    recordVisit: partner =>
-      dispatch(recordBookingReferral(vehicle.id, partner)).catch(fault =>
-        toastProblem(fault.message),
-      ),
+    recordVisit: partner => write(recordBookingReferral(vehicle.id, partner)),
   };
 }

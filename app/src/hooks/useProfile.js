@@ -1,15 +1,11 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { changeProfile, selectProfile } from '../store/slices/profile';
-import { toastProblem } from '../utils/toasts';
+import { useWrite } from './useWrite';
 
-/** `change` shows at once and is sent when it can be; a refusal gets a toast. */
 export function useProfile() {
-  const dispatch = useDispatch();
+  const write = useWrite();
   return {
     profile: useSelector(selectProfile),
-    change: changes =>
-      dispatch(changeProfile(changes)).catch(fault =>
-        toastProblem(fault.message),
-      ),
+    change: changes => write(changeProfile(changes)),
   };
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { isUpcoming } from '@zoneahead/core/trips/tripStatus';
 import {
   changeTrip,
@@ -12,10 +12,10 @@ import {
   selectTrip,
   selectTrips,
 } from '../store/slices/trips';
-import { toastProblem } from '../utils/toasts';
 import { useMinute } from './useMinute';
 import { useRemote } from './useRemote';
 import { useTask } from './useTask';
+import { useWrite } from './useWrite';
 
 /** The trips on the phone: `upcoming` soonest first, `past` latest first. */
 export function useSavedTrips() {
@@ -56,11 +56,8 @@ export function useSavedTrip(id, mustExist) {
   return { trip: isWhole ? trip : null, fault, retry };
 }
 
-/** Each shows at once, and is undone with a toast if the server refuses it. */
 export function useTripWrites() {
-  const dispatch = useDispatch();
-  const write = thunk =>
-    dispatch(thunk).catch(fault => toastProblem(fault.message));
+  const write = useWrite();
   return {
     save: trip => write(saveTrip(trip)),
     change: (id, changes) => write(changeTrip(id, changes)),

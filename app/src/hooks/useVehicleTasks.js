@@ -1,4 +1,4 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import {
   addToGarage,
   changeVehicle,
@@ -7,8 +7,8 @@ import {
   refreshMotRecord,
   selectIsOnServer,
 } from '../store/slices/garage';
-import { toastProblem } from '../utils/toasts';
 import { useTask } from './useTask';
+import { useWrite } from './useWrite';
 
 export const usePlateLookup = onDone => useTask(lookUpPlate, { onDone });
 
@@ -20,13 +20,10 @@ export const useMotRefresh = (id, onDone) => ({
   canRun: useSelector(state => selectIsOnServer(state, id)),
 });
 
-/** Both show at once and are sent when they can be; a refusal gets a toast. */
 export function useVehicleEdits(vehicle) {
-  const dispatch = useDispatch();
-  const send = write =>
-    dispatch(write).catch(fault => toastProblem(`Not saved: ${fault.message}`));
+  const write = useWrite('Not saved: ');
   return {
-    change: changes => send(changeVehicle(vehicle, changes)),
-    discard: () => send(discardVehicle(vehicle)),
+    change: changes => write(changeVehicle(vehicle, changes)),
+    discard: () => write(discardVehicle(vehicle)),
   };
 }

@@ -5,7 +5,7 @@ import StateMessage from '../common/StateMessage';
 /** An emailed link that is being checked, or has failed with `fault`. */
 export default function LinkOutcome({ fault, onRetry, onRenew }) {
   if (!fault) return <GhostCards count={1} label="Checking your link" />;
-  if (fault.isNetwork || fault.status === 429) {
+  if (fault.isPassing) {
     return (
       <FaultState
         fault={fault}

@@ -51,7 +51,7 @@ export default function PlateStep({ earlier, onNext }) {
   }
 
   const { fault, isBusy } = lookup;
-  const isUnreachable = fault?.isNetwork || fault?.status === 429;
+  const isUnreachable = fault?.isPassing;
   const twin = useVehicle(fault?.vehicleId);
   return (
     <Page
