@@ -25,7 +25,7 @@ const dress = (base, palette) => ({
     backdrop: palette.scrim,
     elevation: {
       ...base.colors.elevation,
-      level3: palette.isNight ? palette.card : palette.page,
+      level3: palette.raised,
     },
   },
 });

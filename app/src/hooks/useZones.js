@@ -11,15 +11,16 @@ import { useTask } from './useTask';
 export function useZones() {
   const zones = useSelector(selectZones);
   const index = useSelector(selectZoneIndex);
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const zoneById = id => zones.find(zone => zone.id === id);
+    return {
       zones,
       index,
-      zoneById: id => zones.find(zone => zone.id === id),
+      zoneById,
+      zonesAt: point => index.zonesAt(point).map(zoneById),
       isLoaded: zones.length > 0,
-    }),
-    [zones, index],
-  );
+    };
+  }, [zones, index]);
 }
 
 /** Fetches the table, for a screen that opens before the phone has one. */

@@ -41,7 +41,7 @@ const useSheet = themedSheet(palette => ({
     borderRadius: radius.xl,
     borderWidth: palette.isNight ? 1 : 0,
     borderColor: palette.line,
-    backgroundColor: palette.isNight ? palette.card : palette.page,
+    backgroundColor: palette.raised,
     ...shadow.raised,
   },
   zones: { paddingHorizontal: space.md },

@@ -1,6 +1,6 @@
 import { formatDate } from '@zoneahead/core/format/dates';
 import { FUEL_NAMES } from '@zoneahead/core/vehicles/kinds';
-import { radius, space } from '../../config/tokens';
+import { space } from '../../config/tokens';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Glyph from '../common/Glyph';
 import NumberPlate from '../common/NumberPlate';
@@ -24,7 +24,7 @@ export default function VehicleBadge({ vehicle }) {
   const { onHero, onHeroMuted } = usePalette();
   const facts = factsOf(vehicle);
   return (
-    <NavyHero style={styles.card}>
+    <NavyHero isCard>
       <Row spread>
         <NumberPlate registration={vehicle.registration} size={24} />
         <Glyph
@@ -52,13 +52,6 @@ export default function VehicleBadge({ vehicle }) {
 }
 
 const useSheet = themedSheet(palette => ({
-  card: {
-    padding: space.lg,
-    paddingBottom: space.lg,
-    borderRadius: radius.xl,
-    borderBottomLeftRadius: radius.xl,
-    borderBottomRightRadius: radius.xl,
-  },
   facts: {
     paddingTop: space.md,
     borderTopWidth: 1,

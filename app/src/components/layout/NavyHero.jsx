@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { radius, space } from '../../config/tokens';
 import { themedSheet } from '../../hooks/usePalette';
 
-/** The navy head of a Page. Its text takes the palette's `onHero` colours. */
-export default function NavyHero({ style, children }) {
+/** The navy head of a Page, or a card like it. Its text takes `onHero` colours. */
+export default function NavyHero({ isCard, style, children }) {
   const styles = useSheet();
   return (
-    <View style={[styles.hero, style]}>
+    <View style={[styles.hero, isCard && styles.card, style]}>
       <View style={[styles.circle, styles.large]} />
       <View style={[styles.circle, styles.small]} />
       {children}
@@ -23,6 +23,13 @@ const useSheet = themedSheet(palette => ({
     backgroundColor: palette.hero,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
+  },
+  card: {
+    padding: space.lg,
+    paddingBottom: space.lg,
+    borderRadius: radius.xl,
+    borderBottomLeftRadius: radius.xl,
+    borderBottomRightRadius: radius.xl,
   },
   circle: {
     position: 'absolute',

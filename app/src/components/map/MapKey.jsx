@@ -31,7 +31,7 @@ const useSheet = themedSheet(palette => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.xl,
-    backgroundColor: palette.isNight ? palette.card : palette.page,
+    backgroundColor: palette.raised,
     ...shadow.raised,
   },
 }));

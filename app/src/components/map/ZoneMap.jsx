@@ -32,7 +32,7 @@ const toMarker = ({ id, lat, lng, zones, outcome }) => ({
 /** Every zone as it stands now for a vehicle. Tapping one explains it. */
 export default function ZoneMap({ camera, vehicle, routePolyline, padding }) {
   const { MapCanvas } = useDevice();
-  const { index, zoneById } = useZones();
+  const { zonesAt } = useZones();
   const { primary } = usePalette();
   const view = { vehicle, time: useMinute(), zoom: camera.zoom };
   const clusters = useZoneClusters(view);
@@ -72,7 +72,7 @@ export default function ZoneMap({ camera, vehicle, routePolyline, padding }) {
         areas={useZoneAreas(view)}
         lines={lines}
         markers={markers}
-        onPress={point => setTapped(index.zonesAt(point).map(zoneById))}
+        onPress={point => setTapped(zonesAt(point))}
         onMarkerPress={openCluster}
         onPan={camera.release}
         onCameraChange={camera.onCameraChange}

@@ -24,9 +24,9 @@ const pinAt = point => ({
   view: <PlacePin />,
 });
 
-function describePoint(point, { index, zoneById }) {
+function describePoint(point, { zonesAt }) {
   if (!point) return 'Tap the map to drop a pin.';
-  const names = index.zonesAt(point).map(id => zoneById(id).shortName);
+  const names = zonesAt(point).map(zone => zone.shortName);
   const inside = names.length ? `Zones here: ${listOf(names)}. ` : '';
   return `${inside}Tap again to move the pin.`;
 }

@@ -1,7 +1,7 @@
 import { formatPence } from '@zoneahead/core/format/amounts';
 import { hasUnpricedFees } from '@zoneahead/core/trips/crossings';
 import { isOpen } from '@zoneahead/core/trips/tripStatus';
-import { radius, space } from '../../config/tokens';
+import { space } from '../../config/tokens';
 import { themedSheet, usePalette } from '../../hooks/usePalette';
 import Words from '../common/Words';
 import VehicleSwitch from '../garage/VehicleSwitch';
@@ -23,7 +23,7 @@ export default function TripOverview({ trip, vehicle, isChanging, onChange }) {
   const styles = useSheet();
   const { onHero, onHeroMuted } = usePalette();
   return (
-    <NavyHero style={styles.card}>
+    <NavyHero isCard style={styles.card}>
       <Column gap="xs">
         <Words kind="largeTitle" role="heading" aria-level={2} color={onHero}>
           {trip.origin.label} to {trip.destination.label}
@@ -70,14 +70,7 @@ export default function TripOverview({ trip, vehicle, isChanging, onChange }) {
 }
 
 const useSheet = themedSheet(palette => ({
-  card: {
-    gap: space.md,
-    padding: space.lg,
-    paddingBottom: space.lg,
-    borderRadius: radius.xl,
-    borderBottomLeftRadius: radius.xl,
-    borderBottomRightRadius: radius.xl,
-  },
+  card: { gap: space.md },
   price: {
     paddingTop: space.md,
     borderTopWidth: 1,
