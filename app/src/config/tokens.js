@@ -13,7 +13,6 @@ export const radius = { sm: 8, md: 12, lg: 16, xl: 20, hero: 30, round: 999 };
 export const size = {
   touch: 44,
   driveTouch: 56,
-  formWidth: 440,
   // The tab bar's corners and bubble reach over the foot of a tab's screen.
   tabOverlap: 20,
   tabClearance: 52,
@@ -43,7 +42,6 @@ export const typeScale = {
 };
 
 export const shadow = {
-  card: { boxShadow: '0 1px 4px rgba(0, 12, 41, 0.1)' },
   raised: { boxShadow: '0 2px 8px rgba(0, 12, 41, 0.22)' },
 };
 

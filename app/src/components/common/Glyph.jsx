@@ -2,7 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { usePalette } from '../../hooks/usePalette';
 
 /** A decorative icon, which screen readers pass over. */
-export default function Glyph({ name, size = 22, color, style }) {
+export default function Glyph({ name, size = 22, color }) {
   const palette = usePalette();
   return (
     <MaterialDesignIcons
@@ -10,7 +10,6 @@ export default function Glyph({ name, size = 22, color, style }) {
       name={name}
       size={size}
       color={color ?? palette.primary}
-      style={style}
     />
   );
 }

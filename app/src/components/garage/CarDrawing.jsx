@@ -3,10 +3,10 @@ import { brand } from '../../config/palettes';
 import { usePalette } from '../../hooks/usePalette';
 
 /** The back of a car, with a plus on its empty number plate. */
-export default function CarDrawing({ width = 220 }) {
+export default function CarDrawing() {
   const { info, line, page, text } = usePalette();
   return (
-    <Svg aria-hidden width={width} height={width * 0.64} viewBox="0 0 220 140">
+    <Svg aria-hidden width={220} height={140} viewBox="0 0 220 140">
       <Path d="M22 130a90 90 0 1 1 176 0z" fill={info.soft} />
       <Circle cx={176} cy={42} r={15} fill={brand.lime} />
       <Path
