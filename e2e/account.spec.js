@@ -1,10 +1,7 @@
 import { OLD_DIESEL } from '../dev/samples/vehicles.js';
 import {
   expectTab,
-  field,
-  heading,
   letterTo,
-  newAddress,
   openFromAccount,
   signOut,
   storedOnPhone,
@@ -14,6 +11,9 @@ import { inspectScreen } from './support/inspectScreen.js';
 import {
   button,
   createDriver,
+  field,
+  heading,
+  newAddress,
   openTab,
   signIn,
   submitSignIn,

@@ -3,13 +3,12 @@ import { expect, test } from './support/fixtures.js';
 import {
   backToHome,
   cardFor,
-  choose,
   findPlate,
   saveVehicle,
   shown,
 } from './support/garageSteps.js';
 import { inspectScreen } from './support/inspectScreen.js';
-import { button, openTab, pickDate, signIn } from './support/steps.js';
+import { button, choose, openTab, pickDate, signIn } from './support/steps.js';
 import { addVehicle, garageOf } from './support/vehicles.js';
 
 test.beforeEach(({ page, driver }) => signIn(page, driver));

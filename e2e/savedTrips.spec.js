@@ -1,8 +1,8 @@
 import { OLD_DIESEL } from '../dev/samples/vehicles.js';
 import { expect, test } from './support/fixtures.js';
-import { choose, shown } from './support/garageSteps.js';
+import { shown } from './support/garageSteps.js';
 import { inspectScreen } from './support/inspectScreen.js';
-import { button, openTab } from './support/steps.js';
+import { button, choose, openTab } from './support/steps.js';
 import {
   endField,
   leaveAt,

@@ -2,16 +2,20 @@ import { DAY_MS, MINUTE_MS } from '@zoneahead/core/time/units';
 import { TUESDAY_10AM } from '../dev/shiftableClock.js';
 import {
   expectTab,
-  field,
-  heading,
   letterTo,
-  newAddress,
   signOut,
   storedOnPhone,
 } from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
 import { inspectScreen } from './support/inspectScreen.js';
-import { button, signIn, submitSignIn } from './support/steps.js';
+import {
+  button,
+  field,
+  heading,
+  newAddress,
+  signIn,
+  submitSignIn,
+} from './support/steps.js';
 
 const NEW_PASSWORD = 'three random words';
 

@@ -1,7 +1,7 @@
 import { roadInto } from '../dev/phone/straightRoad.js';
 import { banner } from './support/driving.js';
 import { expect, test } from './support/fixtures.js';
-import { button } from './support/steps.js';
+import { button, choose } from './support/steps.js';
 
 test.use({
   viewport: { width: 1280, height: 900 },
@@ -9,9 +9,6 @@ test.use({
     permissions: { location: 'undecided', notifications: 'undecided' },
   },
 });
-
-const choose = (page, name) =>
-  page.getByRole('radio', { name, exact: true }).click();
 
 const chooseGpx = (page, text) =>
   page.getByLabel('GPX file').setInputFiles({

@@ -1,10 +1,8 @@
 import { expect, test } from './support/fixtures.js';
-import { choose, shown } from './support/garageSteps.js';
+import { shown } from './support/garageSteps.js';
 import { inspectScreen } from './support/inspectScreen.js';
-import { button, signIn } from './support/steps.js';
+import { button, choose, heading, signIn } from './support/steps.js';
 import { addKnownVehicle, garageOf } from './support/vehicles.js';
-
-const heading = (page, name) => page.getByRole('heading', { name });
 
 async function openVehicle({ page, driver }, reg, answers) {
   const vehicle = await addKnownVehicle(driver, reg, answers);

@@ -1,7 +1,11 @@
-import { at, OLD_DIESEL, vehicle, zones } from '../zones/test/catalogue.js';
+import {
+  at,
+  CLEAN_PETROL,
+  OLD_DIESEL,
+  zones,
+} from '../zones/test/catalogue.js';
 import { describeAlerts, notificationFor } from './alertWording.js';
 
-const CLEAN_PETROL = vehicle('car', 'petrol', '2019-03-01');
 const TUESDAY = at('2027-01-12 10:00');
 
 const alert = (kind, zoneId) => ({ kind, zoneId, time: 0, distanceM: 500 });

@@ -1,14 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { realDataPath } from '../test/realData.js';
 import { bankHolidaysOf } from './bankHolidays.js';
 
 const YEARS_WITH_ONE_OFFS = [2012, 2020, 2022, 2023];
 
 test("computed holidays match GOV.UK's, in every year without a one-off", () => {
-  const file = join(
-    process.env.REAL_DATA_DIR,
-    'places/gov-uk-bank-holidays.json',
-  );
+  const file = realDataPath('places/gov-uk-bank-holidays.json');
   const { events } = JSON.parse(readFileSync(file))['england-and-wales'];
   const official = events
     .map(event => event.date)

@@ -1,7 +1,5 @@
 import { describeAround } from './describeAround.js';
-import { at, OLD_DIESEL, vehicle, zone } from './test/catalogue.js';
-
-const CLEAN_PETROL = vehicle('car', 'petrol', '2019-03-01');
+import { at, CLEAN_PETROL, OLD_DIESEL, zone } from './test/catalogue.js';
 
 const row = (id, distanceM) => ({
   zone: { ...zone(id), polygon: {} },

@@ -59,3 +59,7 @@ export async function createScratchDatabase() {
       execute(sibling(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`),
   };
 }
+
+/** Tests all call from one address, so they would soon use its tries up. */
+export const clearRateLimits = database =>
+  database.query('DELETE FROM rate_limits');

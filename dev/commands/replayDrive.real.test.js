@@ -1,5 +1,5 @@
-import { join } from 'node:path';
 import { createZoneIndex } from '@zoneahead/core/geometry/zoneIndex';
+import { realDataPath } from '@zoneahead/core/test/realData';
 import { withoutVelocity } from '@zoneahead/core/test/testTown';
 import { faultsIn, trialDrives } from '@zoneahead/core/test/trialDrives';
 import { zonesFromFolder } from './folderZones.js';
@@ -12,7 +12,7 @@ describe('seeded drives around every boundary', () => {
     faultsIn(drives, ({ fixes }) => replayDrive(index, change(fixes)));
 
   beforeAll(async () => {
-    const all = await zonesFromFolder(join(process.env.REAL_DATA_DIR, 'zones'));
+    const all = await zonesFromFolder(realDataPath('zones'));
     const zones = all.filter(zone => zone.polygon);
     index = createZoneIndex(zones);
     drives = zones.flatMap((zone, i) =>

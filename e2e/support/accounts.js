@@ -1,13 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { button, openTab } from './steps.js';
-
-export const newAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
-
-export const field = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
-
-export const heading = (page, name) => page.getByRole('heading', { name });
 
 export const expectTab = (page, name) =>
   expect(page.getByRole('tab', { selected: true })).toContainText(name);

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import axios from 'axios';
+import { clearRateLimits } from '../../dev/backend/databases.js';
 import { serveBuiltPreview } from '../../dev/builtPreview.js';
 import { TUESDAY_10AM } from '../../dev/shiftableClock.js';
 import { Database } from '../../server/src/platform/database.js';
@@ -34,7 +35,7 @@ export const test = base.extend({
   freshStart: [
     async ({ backend }, use) => {
       await backend.control.put('/clock', { now: TUESDAY_10AM });
-      await backend.database.query('DELETE FROM rate_limits');
+      await clearRateLimits(backend.database);
       await use();
     },
     { auto: true },

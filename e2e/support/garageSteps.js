@@ -4,9 +4,6 @@ import { button, openTab } from './steps.js';
 export const cardFor = (page, plate) =>
   page.getByRole('button', { name: plate });
 
-export const choose = (page, name) =>
-  page.getByRole('radio', { name, exact: true }).click();
-
 /** Text on the screen in front, since those behind it are still in the page. */
 export const shown = (page, text) =>
   page.getByText(text).filter({ visible: true });

@@ -4,6 +4,16 @@ import axios from 'axios';
 export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: true });
 
+export const newAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
+
+export const field = (page, name) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const heading = (page, name) => page.getByRole('heading', { name });
+
+export const choose = (page, name) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
 export const openTab = (page, name) =>
   page.getByRole('tab', { name, exact: true }).click();
 
@@ -18,7 +28,7 @@ export async function pickDate(page, label, value) {
 export async function createDriver(backend, details) {
   const form = {
     name: 'Test Driver',
-    email: `${randomUUID().slice(0, 8)}@example.com`,
+    email: newAddress(),
     password: randomUUID(),
     ...details,
   };
@@ -31,10 +41,8 @@ export async function createDriver(backend, details) {
 }
 
 export async function submitSignIn(page, { email, password }) {
-  await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
-  await page
-    .getByRole('textbox', { name: 'Password', exact: true })
-    .fill(password);
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
 }
 

@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { startMail } from '../../dev/standIns/mail/startMail.js';
 import { MailService } from '../src/mail/mail.service.js';
 import { useTestServer } from './testServer.js';
-
-export const newAddress = () => `${randomUUID()}@example.com`;
 
 /** The test server with an inbox, and the steps that account tests share. */
 export function useAccountsServer({ standIns, ...options } = {}) {

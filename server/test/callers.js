@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 
+export const newAddress = () => `${randomUUID()}@example.com`;
+
 /** Adds the ways to call `server`, which read its `url` and `env` when used. */
 export function withCallers(server) {
   const as = token =>
@@ -13,7 +15,7 @@ export function withCallers(server) {
     async signUp(details) {
       const form = {
         name: 'Test Driver',
-        email: `${randomUUID()}@example.com`,
+        email: newAddress(),
         password: randomUUID(),
         ...details,
       };

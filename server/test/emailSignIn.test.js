@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@zoneahead/core/time/units';
-import { newAddress, useAccountsServer } from './accountsServer.js';
+import { useAccountsServer } from './accountsServer.js';
+import { newAddress } from './callers.js';
 
 const { server, post, askFor, lastLetter, signUpAndConfirm } =
   useAccountsServer({ env: { LOG_LEVEL: 'silent' } });

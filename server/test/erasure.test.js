@@ -3,8 +3,9 @@ import { DAY_MS } from '@zoneahead/core/time/units';
 import { startDvsa } from '../../dev/standIns/dvsa/startDvsa.js';
 import { ErasureService } from '../src/accounts/erasure.service.js';
 import { Jobs } from '../src/platform/jobs.js';
-import { newAddress, useAccountsServer } from './accountsServer.js';
+import { useAccountsServer } from './accountsServer.js';
 import { signUpBusyDriver } from './busyDriver.js';
+import { newAddress } from './callers.js';
 import { driverTables, rowsHolding } from './traces.js';
 
 const { server, post, askFor } = useAccountsServer({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { realDataPath } from '@zoneahead/core/test/realData';
 import { startDvsa } from '../../dev/standIns/dvsa/startDvsa.js';
 import { useTestServer } from './testServer.js';
 
@@ -8,9 +8,7 @@ const server = useTestServer({ standIns: { dvsa: startDvsa } });
 
 /** Serves a captured DVSA reply, then looks it up and adds it as the app does. */
 async function addCaptured(file) {
-  const reply = JSON.parse(
-    readFileSync(join(process.env.REAL_DATA_DIR, 'mot', file), 'utf8'),
-  );
+  const reply = JSON.parse(readFileSync(realDataPath('mot', file), 'utf8'));
   const { registration } = reply;
   server.standIns.dvsa.plates.push({ registration, reply });
   const { api } = await server.signUp();

@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { parse as parseCsv } from 'csv-parse/sync';
 import express from 'express';
 import fc from 'fast-check';
 import { toArea, toOutcode } from 'postcode';
 import { metresBetween, pointOffset } from '@zoneahead/core/geometry/distance';
+import { realDataPath } from '@zoneahead/core/test/realData';
 import { listenOnLoopback } from '../../dev/backend/loopback.js';
 import { median } from '../src/fuel/cleaning/values.js';
 import { createFuelFinderClient } from '../src/fuel/fuelFinderClient.js';
@@ -17,9 +17,8 @@ import { expectBruteForceMatch, importPath } from './nearbySupport.js';
 import { useTestServer } from './testServer.js';
 
 const server = useTestServer();
-const dataPath = (...names) => join(process.env.REAL_DATA_DIR, ...names);
 const filesIn = (folder, ending) =>
-  readdirSync(dataPath(folder)).filter(name => ending.test(name));
+  readdirSync(realDataPath(folder)).filter(name => ending.test(name));
 const rowsOf = table => server.database.rows(`SELECT * FROM ${table}`);
 
 async function expectSearchesToMatch(subject, rows) {
@@ -44,10 +43,10 @@ async function expectSearchesToMatch(subject, rows) {
 
 describe.each(filesIn('fuel', /\.csv$/))('%s', file => {
   const typedRows = () =>
-    parseCsv(readFileSync(dataPath('fuel', file)), { columns: true });
+    parseCsv(readFileSync(realDataPath('fuel', file)), { columns: true });
   let stations;
   beforeAll(async () => {
-    await importPath(server, importFuel, dataPath('fuel', file));
+    await importPath(server, importFuel, realDataPath('fuel', file));
     stations = await rowsOf('fuel_stations');
   });
 
@@ -132,7 +131,9 @@ describe.each(filesIn('fuel', /\.csv$/))('%s', file => {
 
 test("the client reads Fuel Finder's own station and price replies", async () => {
   const reply = name =>
-    JSON.parse(readFileSync(dataPath('fuel', `fuelfinder-api-${name}.json`)));
+    JSON.parse(
+      readFileSync(realDataPath('fuel', `fuelfinder-api-${name}.json`)),
+    );
   const [site] = reply('pfs-real-1station');
   const prices = {
     ...reply('prices-doc-examples')[200][0],
@@ -168,13 +169,13 @@ test("the client reads Fuel Finder's own station and price replies", async () =>
 describe.each(filesIn('parking', /json$/))('%s', file => {
   let carParks;
   beforeAll(async () => {
-    await importPath(server, importParking, dataPath('parking', file));
+    await importPath(server, importParking, realDataPath('parking', file));
     carParks = await rowsOf('car_parks');
   });
 
   test('keeps most public car parks and no private one', () => {
     const { features, elements } = JSON.parse(
-      readFileSync(dataPath('parking', file)),
+      readFileSync(realDataPath('parking', file)),
     );
     const entries = features ?? elements;
     const privateIds = entries

@@ -1,7 +1,8 @@
 import supertest from 'supertest';
 import { DAY_MS, MINUTE_MS } from '@zoneahead/core/time/units';
 import { startBackend } from '../../dev/backend/startBackend.js';
-import { newAddress, useAccountsServer } from './accountsServer.js';
+import { useAccountsServer } from './accountsServer.js';
+import { newAddress } from './callers.js';
 
 const { server, post, askFor, lastLetter, signUpAndConfirm } =
   useAccountsServer();

@@ -1,4 +1,5 @@
-import { newAddress, useAccountsServer } from './accountsServer.js';
+import { useAccountsServer } from './accountsServer.js';
+import { newAddress } from './callers.js';
 
 const { server, post, askFor, lastLetter, signUpAndConfirm } =
   useAccountsServer();

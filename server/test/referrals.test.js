@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CLEAN_PETROL, OLD_DIESEL } from '../../dev/samples/vehicles.js';
-import { newAddress, useAccountsServer } from './accountsServer.js';
+import { useAccountsServer } from './accountsServer.js';
+import { newAddress } from './callers.js';
 
 const { server, post, askFor } = useAccountsServer();
 

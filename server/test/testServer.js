@@ -1,4 +1,7 @@
-import { createScratchDatabase } from '../../dev/backend/databases.js';
+import {
+  clearRateLimits,
+  createScratchDatabase,
+} from '../../dev/backend/databases.js';
 import { startBackend } from '../../dev/backend/startBackend.js';
 import {
   createShiftableClock,
@@ -24,7 +27,7 @@ export function useTestServer(options) {
   }, 180_000);
   beforeEach(async () => {
     server.clock.set(TUESDAY_10AM);
-    await server.database.query('DELETE FROM rate_limits');
+    await clearRateLimits(server.database);
   });
   afterAll(async () => {
     await server.stop?.();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { decodeRoute } from '@zoneahead/core/geometry/routeLine';
+import { realDataPath } from '@zoneahead/core/test/realData';
 import { readJsonLines } from '../../dev/commands/jsonLines.js';
 import { OLD_DIESEL } from '../../dev/samples/vehicles.js';
 import { startValhalla } from '../../dev/standIns/valhalla/startValhalla.js';
@@ -10,13 +10,12 @@ import { run as importZones } from '../src/zones/import/command.js';
 import { useTestServer } from './testServer.js';
 import { ACROSS_LONDON, tripAlong } from './tripJourneys.js';
 
-const real = path => join(process.env.REAL_DATA_DIR, path);
-const roadsFile = real('roads/london-central-twoway.osm.pbf');
+const roadsFile = realDataPath('roads/london-central-twoway.osm.pbf');
 const server = useTestServer({
   standIns: { valhalla: tools => startValhalla({ ...tools, roadsFile }) },
 });
 
-const command = path => ({ ...server, args: [real(path)], print() {} });
+const command = path => ({ ...server, args: [realDataPath(path)], print() {} });
 const chargeFor = (zoneId, trip) =>
   trip.zoneHits.find(hit => hit.zoneId === zoneId)?.chargePence ?? 0;
 
@@ -30,7 +29,9 @@ beforeAll(async () => {
 });
 
 test('every trip across the Congestion Charge zone gets a way round', async () => {
-  const trips = await readJsonLines(real('roads/cross-zone-trips.jsonl'));
+  const trips = await readJsonLines(
+    realDataPath('roads/cross-zone-trips.jsonl'),
+  );
   const owed = [];
   for (const { origin, destination } of trips) {
     const { body } = await api
@@ -52,7 +53,9 @@ test('every trip across the Congestion Charge zone gets a way round', async () =
 });
 
 test('no route along the Inner Ring Road owes the Congestion Charge', async () => {
-  const replies = await readJsonLines(real('roads/ring-road-routes.jsonl.gz'));
+  const replies = await readJsonLines(
+    realDataPath('roads/ring-road-routes.jsonl.gz'),
+  );
   const owed = [];
   for (const { response } of replies) {
     const route = readRoute(response.trip);
@@ -64,7 +67,7 @@ test('no route along the Inner Ring Road owes the Congestion Charge', async () =
 
 test("a run along Bristol's charged spur owes its charge", async () => {
   const { geometry } = JSON.parse(
-    await readFile(real('roads/bristol-spur.geojson')),
+    await readFile(realDataPath('roads/bristol-spur.geojson')),
   );
   const trip = await save(
     tripAlong(geometry.coordinates.map(([lng, lat]) => ({ lat, lng }))),

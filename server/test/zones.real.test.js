@@ -1,10 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, parse } from 'node:path';
+import { parse } from 'node:path';
 import { flatten, union } from '@turf/turf';
 import CheapRuler from 'cheap-ruler';
 import { parse as parseCsv } from 'csv-parse/sync';
 import IndexedFacetDistance from 'jsts/org/locationtech/jts/operation/distance/IndexedFacetDistance.js';
 import { createZoneIndex } from '@zoneahead/core/geometry/zoneIndex';
+import { realDataPath } from '@zoneahead/core/test/realData';
 import { unpackZones } from '@zoneahead/core/zones/tableFormat';
 import { zonesFromFolder } from '../../dev/commands/folderZones.js';
 import { run } from '../src/zones/import/command.js';
@@ -13,13 +14,14 @@ import { mapPositions, polygonsIn } from '../src/zones/outlineChecks.js';
 import { useTestServer } from './testServer.js';
 
 const server = useTestServer();
-const dataPath = (...names) => join(process.env.REAL_DATA_DIR, ...names);
 const idsIn = folder =>
-  readdirSync(dataPath(folder)).map(name => parse(name).name);
+  readdirSync(realDataPath(folder)).map(name => parse(name).name);
 
 /** The Congestion Charge's two parts overlap, and their seam is no edge. */
 function official(id) {
-  const feature = JSON.parse(readFileSync(dataPath('zones', `${id}.geojson`)));
+  const feature = JSON.parse(
+    readFileSync(realDataPath('zones', `${id}.geojson`)),
+  );
   return id === 'london-ccz' ? union(flatten(feature)) : feature;
 }
 
@@ -49,7 +51,7 @@ function widestGapM({ id, centre, polygon }) {
 let download;
 let zones;
 beforeAll(async () => {
-  await run({ args: [dataPath('zones')], env: server.env, print() {} });
+  await run({ args: [realDataPath('zones')], env: server.env, print() {} });
   download = await server
     .anonymous()
     .get('/zones')
@@ -68,7 +70,7 @@ test.each(idsIn('zones'))('the edge of %s is true to 1 m on a phone', id => {
 
 test('every landmark is on the right side of its zone', () => {
   const index = createZoneIndex(zones);
-  const landmarks = parseCsv(readFileSync(dataPath('landmarks.csv')), {
+  const landmarks = parseCsv(readFileSync(realDataPath('landmarks.csv')), {
     columns: true,
     cast: true,
   });
@@ -81,7 +83,7 @@ test('every landmark is on the right side of its zone', () => {
 
 test('files as their publishers give them yield the same edges', async () => {
   const published = (
-    await zonesFromFolder(dataPath('zones-as-published'))
+    await zonesFromFolder(realDataPath('zones-as-published'))
   ).filter(zone => zone.polygon);
   expect(published.map(zone => zone.id)).toEqual(
     expect.arrayContaining([...idsIn('zones-as-published'), 'london-lez']),

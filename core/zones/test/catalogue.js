@@ -18,3 +18,5 @@ export const vehicle = (category, fuelType, firstUsedDate, details) => ({
 export const OLD_DIESEL = vehicle('car', 'diesel', '2012-05-01', {
   euroStandard: 5,
 });
+
+export const CLEAN_PETROL = vehicle('car', 'petrol', '2019-03-01');

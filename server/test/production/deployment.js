@@ -1,5 +1,8 @@
 import pg from 'pg';
-import { createScratchDatabase } from '../../../dev/backend/databases.js';
+import {
+  clearRateLimits,
+  createScratchDatabase,
+} from '../../../dev/backend/databases.js';
 import { startStandIns } from '../../../dev/backend/startStandIns.js';
 import { Database } from '../../src/platform/database.js';
 import { Jobs } from '../../src/platform/jobs.js';
@@ -84,7 +87,7 @@ export function useDeployment(standIns = {}) {
   }, 180_000);
   beforeEach(async () => {
     site.line.mend();
-    await site.database.query('DELETE FROM rate_limits');
+    await clearRateLimits(site.database);
   });
   afterAll(async () => {
     site.line?.stop();

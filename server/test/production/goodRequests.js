@@ -2,9 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { samplePartners } from '../../../dev/samples/nearby/partners.js';
 import { OLD_DIESEL } from '../../../dev/samples/vehicles.js';
-import { newAddress } from '../accountsServer.js';
 import { CAMDEN, TESTED_PLATE, tripBody } from '../busyDriver.js';
-import { call } from '../callers.js';
+import { call, newAddress } from '../callers.js';
 import { ADMIN_ROUTES, DRIVER_ROUTES, PUBLIC_ROUTES } from '../routeTable.js';
 import { ACROSS_LONDON } from '../tripJourneys.js';
 import { until } from './processes.js';

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { clearRateLimits } from '../../../dev/backend/databases.js';
 import { ALL_STAND_INS } from '../../../dev/backend/startSampleBackend.js';
 import { OLD_DIESEL } from '../../../dev/samples/vehicles.js';
 import { seedZones } from '../../../dev/seeds/zones.js';
 import { REFRESH_JOB } from '../../src/fuel/fuel.service.js';
-import { newAddress } from '../accountsServer.js';
 import { CAMDEN, TESTED_PLATE, tripBody } from '../busyDriver.js';
+import { newAddress } from '../callers.js';
 import { ACROSS_LONDON } from '../tripJourneys.js';
 import { useDeployment } from './deployment.js';
 import { expectDiscreetLog } from './logChecks.js';
@@ -43,7 +44,7 @@ const setMoods = (names, mood) =>
 
 /** What a new driver can do with no outside service at all. */
 async function expectTheRestToWork() {
-  await site.database.query('DELETE FROM rate_limits');
+  await clearRateLimits(site.database);
   const { api: newcomer } = await server.signUp();
   const vehicle = { ...OLD_DIESEL, id: randomUUID() };
   await Promise.all([

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { clearRateLimits } from '../../../dev/backend/databases.js';
 import { OLD_DIESEL } from '../../../dev/samples/vehicles.js';
 import { startDvsa } from '../../../dev/standIns/dvsa/startDvsa.js';
 import { startFuelFinder } from '../../../dev/standIns/fuelFinder/startFuelFinder.js';
@@ -80,7 +81,7 @@ test('writes retried through repeated cuts are each stored once', async () => {
     if (statuses.push(status) % 10 === 0) {
       site.line.cut();
       site.line.mend();
-      await site.database.query('DELETE FROM rate_limits');
+      await clearRateLimits(site.database);
     }
     return status === 201;
   }

@@ -1,5 +1,6 @@
 // Every route of the production entry, under a heap cap: used well, then badly.
 import Ajv from 'ajv';
+import { clearRateLimits } from '../../../dev/backend/databases.js';
 import { ALL_STAND_INS } from '../../../dev/backend/startSampleBackend.js';
 import { seedParking } from '../../../dev/seeds/parking.js';
 import { seedPartners } from '../../../dev/seeds/partners.js';
@@ -100,7 +101,7 @@ test.each(ROUTES_WITH_INPUT)('no bad value makes %s fail', async route => {
   let request = await freshRequest();
   const failures = [];
   for (const [label, spoil] of waysToSpoil(request, operations[route])) {
-    await site.database.query('DELETE FROM rate_limits');
+    await clearRateLimits(site.database);
     const { status, ok } = await send(spoil(request));
     if (status >= 500) failures.push(label);
     if (ok) request = await freshRequest();
