@@ -4,6 +4,7 @@ import {
   isOfferDue,
   isReviewDue,
 } from '@zoneahead/core/feedback/prompts';
+import { accountWrites } from '../../services/accountRequests';
 import { driveEnded } from '../lifecycle';
 import { selectIsBusyWithDrive } from './drive';
 import { submitWrite, writeQueued, writeWithdrawn } from './outbox';
@@ -73,9 +74,7 @@ export const sendFeedback =
       submitWrite({
         kind: WRITE_KIND,
         label: 'Your feedback',
-        method: 'post',
-        url: '/feedback',
-        data: { rating, comment },
+        ...accountWrites.feedback({ rating, comment }),
       }),
     );
     const now = clock.now();

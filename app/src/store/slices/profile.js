@@ -1,5 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { accountRequests } from '../../services/accountRequests';
+import { accountRequests, accountWrites } from '../../services/accountRequests';
 import { selectPendingWrites, submitWrite, wasApplied } from './outbox';
 
 const CHANGE = 'profile/change';
@@ -35,9 +35,7 @@ export const changeProfile = changes =>
   submitWrite({
     kind: CHANGE,
     label: 'Account settings',
-    method: 'patch',
-    url: '/me',
-    data: changes,
+    ...accountWrites.change(changes),
   });
 
 export const refreshProfile =
