@@ -6,6 +6,7 @@ import notifee, {
   EventType,
 } from 'react-native-notify-kit';
 import { SECOND_MS } from '@zoneahead/core/time/units';
+import { LINKS } from '../src/config/links';
 import {
   CHANNELS,
   composeNotification,
@@ -19,7 +20,7 @@ const STOP_ACTION = 'stop-drive';
 const NOTICE = {
   id: 'drive-mode',
   title: 'Drive mode is on',
-  link: 'zoneahead://map',
+  link: LINKS.map,
 };
 const ONGOING = {
   channel: CHANNELS.driveMode,

@@ -22,3 +22,11 @@ export const pointAlong = (a, b, share) => ({
   lat: a.lat + share * (b.lat - a.lat),
   lng: a.lng + share * (b.lng - a.lng),
 });
+
+/** Metres from the start to each point. */
+export function distancesAlong(points) {
+  let metres = 0;
+  return points.map((point, i) =>
+    i ? (metres += metresBetween(points[i - 1], point)) : 0,
+  );
+}

@@ -1,10 +1,9 @@
 import { boolean, object, string, tuple } from 'yup';
-import { metresBetween } from '../geometry/distance.js';
+import { distancesAlong, metresBetween } from '../geometry/distance.js';
 import { decodeRoute } from '../geometry/routeLine.js';
 import { isInUkBounds } from '../geometry/uk.js';
 import { londonTime } from '../time/london.js';
 import { MINUTE_MS } from '../time/units.js';
-import { distancesAlong } from '../trips/timedRoute.js';
 import { TRIP_STATUSES } from '../trips/tripStatus.js';
 import {
   idField,

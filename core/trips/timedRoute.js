@@ -1,6 +1,6 @@
 // A route's `timing` lists `[point number, seconds from departure]` for the end
 // of each turn-to-turn stretch. Within a stretch the speed is taken as even.
-import { metresBetween } from '../geometry/distance.js';
+import { distancesAlong } from '../geometry/distance.js';
 import { decodeRoute } from '../geometry/routeLine.js';
 import { MINUTE_MS } from '../time/units.js';
 
@@ -10,14 +10,6 @@ export const durationOf = ({ timing }) => timing[timing.length - 1][1];
 export const minutesOf = trip => Math.round(durationOf(trip) / 60);
 
 export const arrivalOf = trip => trip.departAt + minutesOf(trip) * MINUTE_MS;
-
-/** Metres from the start to each point. */
-export function distancesAlong(points) {
-  let metres = 0;
-  return points.map((point, i) =>
-    i ? (metres += metresBetween(points[i - 1], point)) : 0,
-  );
-}
 
 /** The route as `[{ lat, lng, atS }]`. */
 export function timedRoute({ routePolyline, timing }) {

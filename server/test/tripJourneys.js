@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { distancesAlong } from '@zoneahead/core/geometry/distance';
 import { encodeRoute } from '@zoneahead/core/geometry/routeLine';
-import { distancesAlong } from '@zoneahead/core/trips/timedRoute';
 
 export const place = (label, lat, lng) => ({ label, lat, lng });
 

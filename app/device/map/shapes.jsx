@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polygon, Polyline } from 'react-native-maps';
-import { metresBetween } from '@zoneahead/core/geometry/distance';
+import { distancesAlong } from '@zoneahead/core/geometry/distance';
 import { toCoordinate } from './coordinates';
 
 const DASH_DP = 8;
@@ -35,9 +35,7 @@ export const Area = memo(function Area(props) {
 // Android measures a dash in pixels, and iOS in metres on the ground.
 function dashLength(points) {
   if (Platform.OS === 'android') return DASH_DP * PixelRatio.get();
-  const metres = points
-    .slice(1)
-    .reduce((sum, point, i) => sum + metresBetween(points[i], point), 0);
+  const metres = distancesAlong(points).pop() ?? 0;
   return Math.max(1, metres / DASHES_AND_GAPS);
 }
 

@@ -1,6 +1,5 @@
 import { notificationFor } from '@zoneahead/core/drive/alertWording';
-
-const LINK = 'zoneahead://map';
+import { LINKS } from '../config/links';
 
 // A calm notice must not take the place of a warning in the shade.
 const IDS = { warning: 'zone-alert', calm: 'zone-notice', news: 'drive-news' };
@@ -34,7 +33,7 @@ export function createAnnouncer({ speech, haptics, notifier, appState }) {
     voiceAlerts && text && speech.say(text);
   const notify = (notice, { alwaysNotify }) =>
     (alwaysNotify || !appState.isActive()) &&
-    notifier.show({ ...notice, link: LINK });
+    notifier.show({ ...notice, link: LINKS.map });
 
   return {
     /** `alerts` are described, the most serious first. */

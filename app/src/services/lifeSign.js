@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@zoneahead/core/time/units';
+import { LINKS } from '../config/links';
 
 const PUT_OFF_EVERY_MS = MINUTE_MS;
 const PUT_OFF_BY_MS = 3 * MINUTE_MS;
@@ -7,7 +8,7 @@ const NOTICE = {
   id: 'drive-stopped',
   title: 'Zone warnings have stopped',
   body: 'ZoneAhead was closed during a drive. Open it when you can safely do so, and watch for signs.',
-  link: 'zoneahead://map',
+  link: LINKS.map,
   isUrgent: true,
 };
 

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { planReminders } from '@zoneahead/core/vehicles/reminders';
 import { wordReminder } from '@zoneahead/core/vehicles/reminderWording';
+import { LINKS } from '../../config/links';
 import { selectGarage } from '../slices/garage';
 import { selectProfile } from '../slices/profile';
 
@@ -10,7 +11,7 @@ const toNotice = (vehicle, reminder) => ({
   ),
   ...wordReminder(vehicle, reminder),
   fireAt: reminder.fireAt,
-  link: `zoneahead://vehicle/${vehicle.id}`,
+  link: LINKS.vehicle(vehicle.id),
   showIfMissed: reminder.showIfMissed,
 });
 

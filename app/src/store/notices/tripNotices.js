@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { LINKS } from '../../config/links';
 import { selectTrips } from '../slices/trips';
 
 export const selectTripNotices = createSelector(selectTrips, trips =>
@@ -9,6 +10,6 @@ export const selectTripNotices = createSelector(selectTrips, trips =>
       title: `Time to leave: ${destination.label}`,
       body: 'Tap to start your drive with zone warnings on.',
       fireAt: departAt,
-      link: `zoneahead://map?startTripId=${id}`,
+      link: LINKS.startTrip(id),
     })),
 );
