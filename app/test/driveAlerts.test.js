@@ -12,11 +12,8 @@ import {
 import { selectLacksBackground } from '../src/store/slices/position';
 import { preferencesChanged } from '../src/store/slices/preferences';
 import { signInExpired, signOut } from '../src/store/slices/session';
-import { startDriving } from './driveRig';
+import { centre, london, startDriving } from './driveRig';
 import { settle } from './testRuntime';
-
-const centre = roadInto('london-ccz');
-const london = roadInto('london-ulez');
 
 const APPROACH = 'Congestion Charge zone in 500 metres. Eighteen pounds today.';
 const ENTRY =

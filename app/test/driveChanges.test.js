@@ -10,19 +10,12 @@ import {
 } from '../src/store/slices/drive';
 import { garageReceived, selectGarage } from '../src/store/slices/garage';
 import { refreshZoneTable } from '../src/store/slices/zoneTable';
-import { startDriving } from './driveRig';
+import { centre, enterCentre, startDriving } from './driveRig';
 import { settle } from './testRuntime';
 
-const centre = roadInto('london-ccz');
 const birmingham = roadInto('birmingham-caz');
 const DIESEL = OLD_DIESEL.registration;
 const PETROL = CLEAN_PETROL.registration;
-
-async function enterCentre(vehicles, options) {
-  const app = await startDriving({ vehicles, ...options });
-  await app.travel(centre.drive(300, -300));
-  return app;
-}
 
 const bills = app =>
   app.dues().map(due => `${due.registration} ${due.bill.pence}`);
@@ -32,13 +25,13 @@ const changeVehicle = (app, changes) =>
 
 describe('the vehicle', () => {
   test('deleted in mid-drive, its charges do not pass to another', async () => {
-    const app = await enterCentre([OLD_DIESEL, CLEAN_PETROL]);
+    const app = await enterCentre({ vehicles: [OLD_DIESEL, CLEAN_PETROL] });
     await app.act(garageReceived(selectGarage(app.getState()).slice(1)));
     expect(bills(app)).toEqual([`${DIESEL} 1800`, `${DIESEL} 1250`]);
   });
 
   test('proved compliant and then deleted, it keeps only what it owed', async () => {
-    const app = await enterCentre([OLD_DIESEL]);
+    const app = await enterCentre({ vehicles: [OLD_DIESEL] });
     await app.act(endRequested());
     await changeVehicle(app, { zoneCompliant: true });
     expect(bills(app)).toEqual([`${DIESEL} 1800`]);
@@ -47,7 +40,7 @@ describe('the vehicle', () => {
   });
 
   test('exempted by mistake, its charge comes back', async () => {
-    const app = await enterCentre([CLEAN_PETROL]);
+    const app = await enterCentre({ vehicles: [CLEAN_PETROL] });
     await changeVehicle(app, { exemptZoneIds: ['london-ccz'] });
     expect(bills(app)).toEqual([]);
     await changeVehicle(app, { exemptZoneIds: [] });
@@ -55,7 +48,7 @@ describe('the vehicle', () => {
   });
 
   test('added after a drive without one, it takes over the charges', async () => {
-    const app = await enterCentre([]);
+    const app = await enterCentre({ vehicles: [] });
     await app.act(endRequested());
     await app.act(startDrive());
     await app.act(garageReceived([{ id: PETROL, ...CLEAN_PETROL }]));
@@ -64,7 +57,7 @@ describe('the vehicle', () => {
   });
 
   test('corrected in the summary, the drive is priced again', async () => {
-    const app = await enterCentre([CLEAN_PETROL, OLD_DIESEL]);
+    const app = await enterCentre({ vehicles: [CLEAN_PETROL, OLD_DIESEL] });
     await app.act(endRequested());
     await app.act(driveVehicleChosen(DIESEL));
     expect(bills(app)).toEqual([`${DIESEL} 1800`, `${DIESEL} 1250`]);
@@ -100,7 +93,7 @@ test.each([
   ['ticked by mistake leaves the charge to pay', true, 1, false],
   ['cancelled next week does not make it overdue', true, 7, true],
 ])('Auto Pay %s', async (_, autoPay, daysLater, isAutoPaid) => {
-  const app = await enterCentre([{ ...CLEAN_PETROL, autoPay }]);
+  const app = await enterCentre({ vehicles: [{ ...CLEAN_PETROL, autoPay }] });
   await app.act(endRequested());
   app.clock.advance(daysLater * DAY_MS);
   await changeVehicle(app, { autoPay: !autoPay });

@@ -1,6 +1,7 @@
 import { londonTime } from '@zoneahead/core/time/london';
 import { SECOND_MS } from '@zoneahead/core/time/units';
-import { OLD_DIESEL } from '../../dev/samples/vehicles';
+import { roadInto } from '../../dev/phone/straightRoad';
+import { CLEAN_PETROL, OLD_DIESEL } from '../../dev/samples/vehicles';
 import { sampleZoneTable } from '../../dev/samples/zoneTable';
 import { startDrive } from '../src/store/slices/drive';
 import { selectDues } from '../src/store/slices/dues';
@@ -69,4 +70,14 @@ export async function startDriving({
   );
   await rig.act(startDrive());
   return rig;
+}
+
+export const centre = roadInto('london-ccz');
+export const london = roadInto('london-ulez');
+
+/** A drive that has just crossed into the Congestion Charge zone. */
+export async function enterCentre(options) {
+  const app = await startDriving({ vehicles: [CLEAN_PETROL], ...options });
+  await app.travel(centre.drive(300, -300));
+  return app;
 }

@@ -1,6 +1,5 @@
 import { formatLondon } from '@zoneahead/core/time/london';
 import { DAY_MS } from '@zoneahead/core/time/units';
-import { roadInto } from '../../dev/phone/straightRoad';
 import { CLEAN_PETROL, OLD_DIESEL } from '../../dev/samples/vehicles';
 import {
   driveVehicleChosen,
@@ -11,16 +10,14 @@ import {
 import { dueMarked } from '../src/store/slices/dues';
 import { garageReceived, selectGarage } from '../src/store/slices/garage';
 import { signOut } from '../src/store/slices/session';
-import { startDriving, TUESDAY, WEDNESDAY } from './driveRig';
-
-const centre = roadInto('london-ccz');
-const london = roadInto('london-ulez');
-
-async function enterCentre(options) {
-  const app = await startDriving({ vehicles: [CLEAN_PETROL], ...options });
-  await app.travel(centre.drive(300, -300));
-  return app;
-}
+import {
+  centre,
+  enterCentre,
+  london,
+  startDriving,
+  TUESDAY,
+  WEDNESDAY,
+} from './driveRig';
 
 const reminders = app =>
   app.phone

@@ -1,11 +1,7 @@
 // Days on which the time or the means of a crossing is easily got wrong.
 import { MINUTE_MS } from '@zoneahead/core/time/units';
-import { roadInto } from '../../dev/phone/straightRoad';
 import { CLEAN_PETROL } from '../../dev/samples/vehicles';
-import { startDriving, TUESDAY, WEDNESDAY } from './driveRig';
-
-const centre = roadInto('london-ccz');
-const london = roadInto('london-ulez');
+import { centre, london, startDriving, TUESDAY, WEDNESDAY } from './driveRig';
 
 const inCleanCar = time => startDriving({ time, vehicles: [CLEAN_PETROL] });
 

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@zoneahead/core/time/units';
-import { fixesAlong } from './tracks.js';
+import { playTrack } from './tracks.js';
 
 /** Sends the phone a fix for each second, parked or following a track. */
 export function createSimulatedCar(phone) {
@@ -31,7 +31,7 @@ export function createSimulatedCar(phone) {
     park,
     setPace: times => (pace = times),
     follow(name, track) {
-      fixes = fixesAlong(track);
+      fixes = playTrack(track);
       phone.update({ journey: { name, doneS: 0, lengthS: track.at(-1).atS } });
       clearTimeout(timer);
       beat();

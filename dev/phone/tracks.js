@@ -17,7 +17,7 @@ export function trackAtSpeed(points, mph) {
 }
 
 /** What a receiver would report along a track, once a second. */
-export function* fixesAlong(track) {
+export function* playTrack(track) {
   let second = 0;
   for (let leg = 1; leg < track.length; leg += 1) {
     const [from, to] = [track[leg - 1], track[leg]];

@@ -1,7 +1,7 @@
 // `npm run screenshots` takes the README's pictures, with the test login.
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { fixesAlong } from '../../dev/phone/tracks.js';
+import { playTrack } from '../../dev/phone/tracks.js';
 import { SAMPLE_DRIVES } from '../../dev/samples/drives.js';
 import { TEST_LOGIN } from '../../dev/testLogin.js';
 import { banner, travel, untilDriving, zonesHere } from '../support/driving.js';
@@ -32,7 +32,7 @@ test('home', async ({ page }) => {
 });
 
 test('a warning, and the zones on arrival', async ({ page, phone }) => {
-  const fixes = [...fixesAlong(SAMPLE_DRIVES[0].track)];
+  const fixes = [...playTrack(SAMPLE_DRIVES[0].track)];
   await phone.update({ position: fixes[0] });
   await button(page, 'Start drive mode').click();
   await untilDriving(page);
