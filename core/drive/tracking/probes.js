@@ -12,7 +12,8 @@ const FASTEST_AVERAGE_MPS = 35;
  * never get far from the edge.
  */
 export function isOnSpur(boundary, car, depthM) {
-  if (!car.isDriving || depthM < -car.usualErrorM / 4) return false;
+  // Drift can hold every fix beside the strip, and a miss costs more than a doubt.
+  if (!car.isDriving || depthM < -car.usualErrorM) return false;
   const eastM = (SPUR_REACH_M * car.northMps) / car.speedMps;
   const northM = (-SPUR_REACH_M * car.eastMps) / car.speedMps;
   const right = pointOffset(car.fix, eastM, northM);
