@@ -1,8 +1,9 @@
+import { tmpdir } from 'node:os';
 import { HOUR_MS } from '@zoneahead/core/time/units';
 import { TUESDAY_10AM } from '../../dev/shiftableClock.js';
 import { csvTable, csvText } from '../../dev/standIns/fuelFinder/csvFile.js';
 import { run } from '../src/fuel/import/command.js';
-import { importContent } from './nearbySupport.js';
+import { importContent, importPath } from './nearbySupport.js';
 import { useTestServer } from './testServer.js';
 
 const server = useTestServer();
@@ -207,4 +208,11 @@ test.each([
   await load(csvText(TABLE));
   await expect(load(content)).rejects.toThrow(cause);
   expect(await stored()).toHaveLength(17);
+});
+
+test.each([
+  ['no such prices.csv', 'no such file'],
+  [tmpdir(), 'is a folder'],
+])('a path that is not a file is refused (%#)', async (path, cause) => {
+  await expect(importPath(server, run, path)).rejects.toThrow(cause);
 });

@@ -1,11 +1,16 @@
 import { pipeline } from 'node:stream';
-import { parse } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
 import { listOf } from '@zoneahead/core/format/words';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_BYTES = 16_384;
 const MOST_ROW_CHARACTERS = 100_000;
 const MOST_ROWS_ABOVE_HEADER = 20;
+const UTF_16_MARK = 0xff;
+
+const isUnreadable = error =>
+  error instanceof CsvError ||
+  error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA';
 
 function commonestSeparator(sample) {
   const unquoted = sample.toString('latin1').replace(/"[^"]*"/g, '');
@@ -23,7 +28,6 @@ export async function* csvRows(stream) {
     sample = Buffer.concat([sample, value]);
   }
   const parser = parse({
-    bom: true,
     delimiter: commonestSeparator(sample),
     record_delimiter: ['\r\n', '\n', '\r'],
     max_record_size: MOST_ROW_CHARACTERS,
@@ -33,12 +37,26 @@ export async function* csvRows(stream) {
     trim: true,
     on_record: (cells, { lines }) => ({ cells, line: lines }),
   });
-  async function* wholeStream() {
-    yield sample;
-    yield* chunks;
+  // The parser's own decoding garbles a UTF-16 cell that starts with a space.
+  const encoding = sample[0] === UTF_16_MARK ? 'utf-16le' : 'utf-8';
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  async function* wholeText() {
+    yield decoder.decode(sample, { stream: true });
+    for await (const bytes of chunks) {
+      yield decoder.decode(bytes, { stream: true });
+    }
+    yield decoder.decode();
   }
-  // A failure at either end destroys the parser, whose iterator then throws.
-  yield* pipeline(wholeStream, parser, () => {});
+  try {
+    // A failure at either end destroys the parser, whose iterator then throws.
+    yield* pipeline(wholeText, parser, () => {});
+  } catch (cause) {
+    if (!isUnreadable(cause)) throw cause;
+    throw new Error(
+      `The file is not whole CSV in UTF-8 (${cause.message}). From a spreadsheet, save it as "CSV UTF-8".`,
+      { cause },
+    );
+  }
 }
 
 const columnKey = heading => heading.trim().toLowerCase().replace(/\s+/g, '_');

@@ -19,7 +19,7 @@ test.each([
   ['a title row', 'Prices\n\nsite_name,price\n"Café, north",1.5\n'],
   [
     "Excel's Unicode text",
-    Buffer.from('\ufeffsite_name\tprice\r\nCafé, north\t1.5\r\n', 'utf16le'),
+    Buffer.from('\ufeffsite_name\tprice\r\n Café, north\t1.5\r\n', 'utf16le'),
   ],
 ])('reads a file with %s', async (_, file) => {
   expect(await read(file)).toEqual([
@@ -37,6 +37,13 @@ test('names the column that is missing', async () => {
   await expect(read('Prices\nsite_name,cost\nA,1')).rejects.toThrow(
     'The file has no price column.',
   );
+});
+
+test.each([
+  ["Excel's plain CSV", Buffer.from('site_name,price\nCafé,1\n', 'latin1')],
+  ['JSON', '{"type":"FeatureCollection","features":[]}'],
+])('refuses %s, and says how to save it', async (_, file) => {
+  await expect(read(file)).rejects.toThrow('save it as "CSV UTF-8"');
 });
 
 test('refuses a file that is cut off inside a cell', async () => {

@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { openFile } from '../../imports/openFile.js';
 import { runImport } from '../../imports/runImport.js';
 import { findStreets, replaceCarParks } from '../parking.sql.js';
 import { publicCarParks } from './carParks.js';
@@ -7,7 +7,7 @@ import { osmFeatures } from './osmFeatures.js';
 
 async function* carParksIn(file, { database, tally }) {
   const streetNear = streetFinder(await findStreets(database));
-  const features = osmFeatures(createReadStream(file));
+  const features = osmFeatures(await openFile(file));
   yield* publicCarParks(features, { tally, streetNear });
 }
 

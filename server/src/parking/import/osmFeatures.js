@@ -88,7 +88,9 @@ async function* wantedValues(stream) {
     }
   } catch (cause) {
     if (cause.syscall) throw cause;
-    throw new Error(`The file is not whole, valid JSON (${cause.message}).`);
+    throw new Error(
+      `The file is not whole, valid JSON in UTF-8 (${cause.message}).`,
+    );
   }
 }
 
