@@ -125,16 +125,16 @@ export const zoneRules = record({
 
 const version = wholeNumberField(0, LARGEST_INTEGER);
 
+const NO_ENVELOPE = 'Send { version, zones: [...] }';
+
 /** The envelope. Each zone is checked once it is laid over the stored one. */
 export const zoneUploadRules = object({
   version: version.required(
     'Give the version of the table that you edited, from GET /admin/zones',
   ),
-  zones: requiredList(mixed(), MOST_ZONES).required(
-    'Send { version, zones: [...] }',
-  ),
+  zones: requiredList(mixed(), MOST_ZONES).required(NO_ENVELOPE),
   isImport: boolean().default(false),
-});
+}).typeError(NO_ENVELOPE);
 
 export const uploadedZoneRules = object({
   id: zoneId,

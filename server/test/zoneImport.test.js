@@ -57,9 +57,13 @@ async function importFiles(files) {
 beforeEach(() => server.database.query('DELETE FROM zones'));
 
 test('a first import loads the whole catalogue, and zones with no file are not covered', async () => {
-  const output = await importFiles({ ...BRISTOL_FILE, 'brum.geojson': '{}' });
+  const output = await importFiles({
+    ...BRISTOL_FILE,
+    'bath-caz.gpkg': '',
+    'brum.geojson': '{}',
+  });
   expect(output).toMatch(/portsmouth-caz +Not covered/);
-  expect(output).toContain('Named after no zone: brum.geojson');
+  expect(output).toMatch(/Not read.*: bath-caz.gpkg, brum.geojson/);
   const { zones } = await table();
   expect(zones).toHaveLength(16);
   expect(zones.filter(zone => zone.polygon || zone.isSample)).toMatchObject([
@@ -126,6 +130,7 @@ test('a folder with no boundary, or two for one zone, changes nothing', async ()
   expect(
     await importFiles({ ...BRISTOL_FILE, 'bristol-caz.zip': '' }),
   ).toContain('Keep only one of');
+  expect(await runImport({ args: ['my', 'zones'] })).toContain('one folder');
   expect((await table()).zones).toEqual([]);
 });
 

@@ -18,6 +18,7 @@ const CAR_CHARGE = {
   noncompliantOnly: true,
   amountPence: 650,
 };
+const VAN_CHARGE = { ...CAR_CHARGE, vehicleCategory: 'van' };
 const PLAIN_ZONE = {
   id: 'york-caz',
   name: 'York Clean Air Zone',
@@ -72,6 +73,18 @@ test('a renamed zone is spoken by its new name', async () => {
   await upload(PLAIN_ZONE);
   await upload({ id: 'york-caz', name: 'York Walls Zone' });
   expect((await onPhone('york-caz')).spokenName).toBe('York Walls Zone');
+});
+
+test.each([
+  ['van', [{ ...CAR_CHARGE, amountPence: 700 }]],
+  ['car', [{ ...CAR_CHARGE, validFrom: '2027-03-01' }, VAN_CHARGE]],
+])('only a whole zone can drop its %s charge', async (category, charges) => {
+  const york = { ...PLAIN_ZONE, version: null };
+  await upload({ ...york, charges: [CAR_CHARGE, VAN_CHARGE] });
+  expect((await upload({ id: york.id, charges })).body.message).toContain(
+    `This would make ${category} free today`,
+  );
+  expect((await upload({ ...york, charges })).body.changed).toEqual([york.id]);
 });
 
 test('a phone gets 304 until the table changes', async () => {
@@ -197,9 +210,10 @@ test('a zone that is repeated, unnamed or outside the envelope is refused', asyn
     'zones[2].id': 'Give the zone an id',
     'zones[3]': 'Give each zone as an object',
   });
-  expect((await send(PLAIN_ZONE).expect(400)).body.message).toContain(
-    'zones: [...]',
-  );
+  for (const bare of [PLAIN_ZONE, [PLAIN_ZONE]]) {
+    const { body } = await send(bare).expect(400);
+    expect(body.message).toContain('zones: [...]');
+  }
 });
 
 test('a slip in hand-edited JSON is refused with its position', async () => {

@@ -52,7 +52,7 @@ export function requireInUk(parts) {
   throw new OutlineFault(
     isInUkBounds({ lat, lng })
       ? 'Its points are latitude first; GeoJSON puts longitude first'
-      : `The point [${stray.join(', ')}] is outside the UK`,
+      : `The point [${stray.join(', ')}] is outside the UK; check that it was saved in WGS84`,
   );
 }
 

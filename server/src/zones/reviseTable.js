@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ValidationError } from 'yup';
+import { listOf } from '@zoneahead/core/format/words';
 import { boxAround, middleOf } from '@zoneahead/core/geometry/box';
 import { uploadedZoneRules, zoneRules } from '@zoneahead/core/schemas/zone';
 import { withZoneDefaults } from '@zoneahead/core/zones/zoneDefaults';
@@ -53,6 +54,25 @@ function completeZone(given, stored) {
   return withZoneDefaults({ ...zone, ...placeZone(zone, stored) });
 }
 
+const categoriesPricedBy = (date, { charges }) =>
+  charges
+    .filter(({ validFrom }) => (validFrom ?? date) <= date)
+    .map(charge => charge.vehicleCategory);
+
+/** A list is replaced whole, so sending one new price would drop the others. */
+function requireNoneMadeFree(stored, zone, today) {
+  const kept = categoriesPricedBy(today, zone);
+  const freed = [...new Set(categoriesPricedBy(today, stored))].filter(
+    category => !kept.includes(category),
+  );
+  if (freed.length) {
+    throw fieldFault(
+      'charges',
+      `This would make ${listOf(freed)} free today. List every charge, or send the whole zone if you mean it`,
+    );
+  }
+}
+
 function labelFaults(error, label) {
   if (error instanceof OutlineFault) {
     return [[`${label}.polygon`, error.message]];
@@ -84,6 +104,8 @@ export function reviseTable(table, upload, today) {
       throw outdated(`${id} has changed since its version ${version}.`);
     }
     const zone = completeZone(given, stored);
+    const isPartial = stored && !(given.name && given.schedule);
+    if (isPartial) requireNoneMadeFree(stored, zone, today);
     const revised = upload.isImport
       ? applyImport(stored, zone)
       : applyEdit(stored ?? NO_ZONE, zone, { stillHeld: editedFields, today });

@@ -16,16 +16,20 @@ async function readSmallFile(path) {
 
 const zoneIdOf = name => parse(name).name.toLowerCase().replace(/[ _]/g, '-');
 
-/** Also gives `strays`: boundary files that are named after no zone. */
+/** Also gives `strays`: files of another kind, or named after no zone. */
 export async function filesInFolder(folder, zoneIds) {
   const entries = await readdir(folder).catch(() => {
     throw new Error(`${folder} is not a folder that can be read.`);
   });
-  const names = entries.filter(name =>
-    EXTENSIONS.includes(parse(name).ext.toLowerCase()),
+  const names = entries.filter(
+    name =>
+      EXTENSIONS.includes(parse(name).ext.toLowerCase()) &&
+      zoneIds.includes(zoneIdOf(name)),
   );
-  const strays = names.filter(name => !zoneIds.includes(zoneIdOf(name)));
-  if (strays.length === names.length) {
+  const strays = entries.filter(
+    name => !names.includes(name) && !name.startsWith('.'),
+  );
+  if (!names.length) {
     throw new Error(
       `${folder} holds no boundary. Name each file after its zone, such as london-ccz.geojson or london-ulez.zip.`,
     );

@@ -29,11 +29,12 @@ function describeReading({ zone, origin, faults }, stored) {
 }
 
 export async function run({
-  args: [folder],
+  args: [folder, ...extra],
   env,
   print,
   sources = BOUNDARY_SOURCES,
 }) {
+  if (extra.length) throw new Error('Name one folder.');
   const admin = createAdminClient(
     readSettings(env, ['PUBLIC_URL', 'ADMIN_TOKEN']),
   );
@@ -53,7 +54,11 @@ export async function run({
     const stored = table.zones.find(({ id }) => id === reading.zone.id);
     print(describeReading(reading, stored));
   }
-  if (strays.length) print(`Named after no zone: ${strays.join(', ')}`);
+  if (strays.length) {
+    print(
+      `Not read, since a file must be ZONE-ID.geojson or ZONE-ID.zip: ${strays.join(', ')}`,
+    );
+  }
   print(
     `${countOf(changed.length, 'zone')} changed. The table is at version ${table.version}.`,
   );

@@ -40,7 +40,7 @@ export async function parseBoundaryFile(bytes) {
     throw new OutlineFault(
       isZip
         ? 'The zip is damaged'
-        : `It is neither GeoJSON nor a zipped shapefile: ${error.message}`,
+        : `It is neither GeoJSON in UTF-8 nor a zipped shapefile: ${error.message}`,
     );
   }
 }
