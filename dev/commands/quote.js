@@ -1,4 +1,4 @@
-import { array, object } from 'yup';
+import { object } from 'yup';
 import { routeVisits } from '@zoneahead/core/geometry/routeVisits';
 import { momentField } from '@zoneahead/core/schemas/fields';
 import {
@@ -7,14 +7,14 @@ import {
 } from '@zoneahead/core/schemas/vehicle';
 import { priceTrip } from '@zoneahead/core/zones/priceTrip';
 import { answerLines } from './answerLines.js';
+import { trackField } from './trackField.js';
 
 const isPoint = point => point?.length === 3 && point.every?.(Number.isFinite);
 
 const schema = object({
   vehicle: vehicleChangeRules.concat(vehicleFormRules).required(),
   departAt: momentField().required(),
-  route: array()
-    .required()
+  route: trackField()
     .min(2)
     .test('points', 'A route point is [seconds, lat, lng]', route =>
       route?.every(isPoint),

@@ -1,8 +1,9 @@
-import { array, mixed, object } from 'yup';
+import { mixed, object } from 'yup';
 import { momentField } from '@zoneahead/core/schemas/fields';
 import { SECOND_MS } from '@zoneahead/core/time/units';
 import { answerLines } from './answerLines.js';
 import { fixesOf, replayDrive } from './replayDrive.js';
+import { trackField } from './trackField.js';
 
 // The values after the time go to the tracker unchecked, as a phone's do.
 const isFix = row =>
@@ -11,8 +12,12 @@ const isFix = row =>
 const schema = object({
   id: mixed().required(),
   startsAt: momentField().required(),
-  fixes: array()
-    .required()
+  fixes: trackField()
+    .test(
+      'numbers',
+      'Give positions as numbers, without quotes',
+      rows => !rows?.length || !rows.every(row => typeof row?.[1] === 'string'),
+    )
     .test((rows, { createError }) => {
       const bad = rows?.findIndex(row => !isFix(row)) ?? -1;
       const message = `Fix ${bad + 1} is not [seconds, lat, lng, accuracyM, speedMps, heading]`;
