@@ -54,3 +54,13 @@ test('a GPX route is driven, and a file without one is explained', async ({
   await chooseGpx(page, `<gpx><rte>${points.join('')}</rte></gpx>`);
   await expect(banner(page)).toContainText(/£9.*Bristol CAZ/s);
 });
+
+test('the panel places the car and sets the clock', async ({ page, phone }) => {
+  await page.goto('/');
+  await page.getByLabel('Car', { exact: true }).fill('55.86, -4.25');
+  await button(page, 'Place').click();
+  expect((await phone.state()).position).toMatchObject({ lat: 55.86 });
+  await page.getByLabel('London time').fill('2027-07-03T17:55');
+  await button(page, 'Set').click();
+  await expect(page.getByText('Sat 17:55')).toBeVisible();
+});

@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { formatLondon, londonTime } from '@zoneahead/core/time/london';
 import { LANDMARKS } from '../../samples/landmarks.js';
 import Segments from './Segments';
-import { usePhoneState, useStudio } from './studioHooks';
+import { usePhoneState, usePhoneTime, useStudio } from './studioHooks';
 
 const PERMISSIONS = {
   location: ['Location', ['granted', 'approximate', 'undecided', 'blocked']],
@@ -42,6 +43,26 @@ function Entry({ label, action, onSubmit, ...input }) {
   );
 }
 
+/** Follows the phone's clock, except while it is being set. */
+function ClockEntry() {
+  const { phone } = useStudio();
+  const now = usePhoneTime('YYYY-MM-DDTHH:mm');
+  const [typed, setTyped] = useState(null);
+  return (
+    <Entry
+      label="London time"
+      action="Set"
+      type="datetime-local"
+      value={typed ?? now}
+      onChange={event => setTyped(event.target.value)}
+      onSubmit={({ value }) => {
+        phone.setClock(londonTime(...value.split('T')));
+        setTyped(null);
+      }}
+    />
+  );
+}
+
 function Toggle({ name, on, off, ...segments }) {
   const options = [
     [true, on],
@@ -78,15 +99,7 @@ export default function PhoneControls() {
           <option key={name} value={name} />
         ))}
       </datalist>
-      <Entry
-        label="London time"
-        action="Set"
-        type="datetime-local"
-        defaultValue={formatLondon(phone.clock.now(), 'YYYY-MM-DDTHH:mm')}
-        onSubmit={({ value }) =>
-          phone.setClock(londonTime(...value.split('T')))
-        }
-      />
+      <ClockEntry />
       <Toggle
         label="App"
         name="isActive"
