@@ -123,6 +123,7 @@ test.each([
   ['name,lat,lng\nOxford,51.7,-1.2', 'holds no OS Open Names places'],
   ['ID,NAME1\n1,Oxford', 'the header has no LOCAL_TYPE column'],
   [`${WELSH_TILE}\nid,,Cut off`, 'bad.csv: line 2 is not a row'],
+  [OXFORD_TILE.slice(0, -15), 'bad.csv: it is cut off in line 4'],
   [WELSH_TILE.replace(',265500', ',-3.94'), 'line 1 needs'],
 ])('a bad file (%#) is explained and changes nothing', async (tile, reason) => {
   await runImport([await save('good.csv', OXFORD_TILE)]);

@@ -84,7 +84,8 @@ function toPlace(record, type, position) {
 
 async function* readTile(stream, tally) {
   let columns = Object.entries(COLUMNS);
-  let hasBegun = false;
+  let last = null;
+  const widthsAbove = new Set();
   for await (const { cells, line } of csvRows(stream)) {
     const record = Object.fromEntries(
       columns.map(([name, position]) => [name, cells[position] ?? '']),
@@ -93,13 +94,14 @@ async function* readTile(stream, tally) {
     const isData = type || /^\d/.test(record.geometryY);
     if (!isData) {
       const header = readHeader(cells);
-      if (!header && (hasBegun || line > MOST_TITLE_ROWS)) {
+      if (!header && (last || line > MOST_TITLE_ROWS)) {
         throw new Error(`line ${line} is not a row of OS Open Names.`);
       }
       columns = header ?? columns;
       continue;
     }
-    hasBegun = true;
+    if (last) widthsAbove.add(last.width);
+    last = { line, width: cells.length };
     if (!type) {
       tally.drop('not a destination, such as a hill or part of a road');
       continue;
@@ -111,6 +113,10 @@ async function* readTile(stream, tally) {
       );
     }
     yield toPlace(record, type, position);
+  }
+  // Rows of mixed widths have only lost their empty cells, to a spreadsheet.
+  if (widthsAbove.size === 1 && last.width < [...widthsAbove][0]) {
+    throw new Error(`it is cut off in line ${last.line}. Download it again.`);
   }
 }
 
