@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { formatLondon, londonTime } from '@zoneahead/core/time/london';
+import { londonTime } from '@zoneahead/core/time/london';
 import { LANDMARKS } from '../../samples/landmarks.js';
 import Segments from './Segments';
 import { usePhoneState, usePhoneTime, useStudio } from './studioHooks';
