@@ -4,6 +4,7 @@ import { selectPendingWrites, submitWrite } from '../src/store/slices/outbox';
 import { selectSession } from '../src/store/slices/session';
 import { launchApp, settle, tokenFor } from './testRuntime';
 
+const THING = { name: 'thing' };
 const UNAUTHORISED = { status: 401, data: { code: 'signed-out' } };
 const RENEWED = {
   data: { accessToken: tokenFor('renewed'), refreshToken: 'next' },
@@ -21,7 +22,7 @@ async function signInWithStaleToken(refreshAnswer) {
       calls.push(url);
       if (url === '/auth/refresh') return refreshAnswer;
       const isFresh = headers.Authorization.endsWith(RENEWED.data.accessToken);
-      return isFresh ? { data: 'thing' } : UNAUTHORISED;
+      return isFresh ? { data: THING } : UNAUTHORISED;
     },
   });
   await app.signIn();
@@ -33,7 +34,7 @@ test('parallel 401s share one refresh', async () => {
   const answers = await Promise.all(
     [1, 2, 3].map(() => app.http.get('/thing')),
   );
-  expect(answers).toEqual(['thing', 'thing', 'thing']);
+  expect(answers).toEqual([THING, THING, THING]);
   expect(calls.filter(url => url === '/auth/refresh')).toHaveLength(1);
 });
 
@@ -47,13 +48,19 @@ test('a token past its expiry is renewed before it is sent', async () => {
   expect(calls).toEqual(['/auth/refresh', '/thing']);
 });
 
-test('lost signal during a refresh does not sign the driver out', async () => {
-  await signInWithStaleToken(undefined);
-  await expect(app.http.get('/thing')).rejects.toMatchObject({
-    kind: 'offline',
-  });
-  expect(selectSession(app.getState()).status).toBe('signed-in');
-});
+test.each([
+  ['lost signal', undefined, 'offline'],
+  ['a Wi-Fi sign-in page', { data: '<html>' }, 'server'],
+])(
+  '%s during a refresh does not sign the driver out',
+  async (_, answer, kind) => {
+    await signInWithStaleToken(answer);
+    await expect(app.http.get('/thing')).rejects.toMatchObject({ kind });
+    app.kill();
+    app = await launchApp({ disk: app.disk });
+    expect(selectSession(app.getState()).status).toBe('signed-in');
+  },
+);
 
 test('a refused refresh asks for sign-in and keeps queued writes', async () => {
   await signInWithStaleToken(UNAUTHORISED);
@@ -76,7 +83,7 @@ test("one driver's late reply never reaches the next", async () => {
   const reading = app.http.get('/thing');
   await settle();
   await app.signIn('second');
-  answer({ data: 'private' });
+  answer({ data: THING });
   await expect(reading).rejects.toMatchObject({ kind: 'signed-out' });
 });
 

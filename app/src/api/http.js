@@ -8,6 +8,10 @@ const TIMEOUT_MS = 15 * SECOND_MS;
 const isUnauthorised = fault =>
   fault.kind === 'refused' && fault.status === 401;
 
+// A Wi-Fi sign-in page answers 200 too. Our server sends JSON or no body.
+const isFromElsewhere = ({ status, data }) =>
+  typeof data === 'string' && ![204, 304].includes(status);
+
 /**
  * Both calls take an axios request and give its response, or throw a
  * RequestFault. `asDriver` adds the bearer token and keeps it fresh.
@@ -22,10 +26,13 @@ export function createHttp({
   const client = axios.create({ baseURL, adapter, timeout: TIMEOUT_MS });
   let renewal = null;
 
-  const asPublic = request =>
-    client.request(request).catch(error => {
+  async function asPublic(request) {
+    const response = await client.request(request).catch(error => {
       throw toRequestFault(error);
     });
+    if (isFromElsewhere(response)) throw toRequestFault({ response });
+    return response;
+  }
 
   /** Keeps one driver's request, and its reply, away from the next driver. */
   function tokensOf(accountId) {

@@ -11,7 +11,7 @@ export async function fetchZoneTable(http, held) {
     validateStatus: status => status === 200 || status === UNCHANGED,
   });
   if (response.status === UNCHANGED) return null;
-  // A Wi-Fi sign-in page answers 200 too, and must not replace the zones.
+  // Whatever else answers 200 must not replace the zones.
   if (!response.data?.outlines) throw toRequestFault({ response });
   return response.data;
 }
