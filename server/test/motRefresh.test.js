@@ -74,6 +74,14 @@ test('a confirmed vehicle has its history at once, from one DVSA call', async ()
   expect(dvsa.lookups).toEqual(['RC17ALL']);
 });
 
+test('a lookup abandoned long ago is not taken for a vehicle added offline', async () => {
+  await lookUp('AB12CDE').expect(200);
+  await advance(200 * DAY_MS);
+  const added = await add({ registration: 'AB12CDE', lookupStatus: 'pending' });
+  expect(added).toMatchObject({ lookupStatus: 'pending', motExpiry: null });
+  expect((await onceLookedUp(added)).lastRefreshedAt).toMatch('2027-07-31');
+});
+
 test('the job queue resolves pending vehicles unprompted', async () => {
   const known = await add({ registration: 'AB12CDE', lookupStatus: 'pending' });
   const unknown = await add({

@@ -54,8 +54,9 @@ export class MotRecordsService {
   /** Gives a new vehicle the record that its driver has just seen, if any. */
   async adoptLookup(vehicle) {
     const lookup = await records.takeLookup(this.db, vehicle);
-    if (lookup) await this.store(vehicle, lookup);
-    return Boolean(lookup);
+    if (!lookup || this.clock.now() - lookup.fetchedAt > DAY_MS) return false;
+    await this.store(vehicle, lookup);
+    return true;
   }
 
   /** Gives updated, stale or notFound. Only the first changes what is shown. */
