@@ -7,6 +7,8 @@ import {
   changeVehicle,
   discardVehicle,
   garageReceived,
+  refreshGarage,
+  refreshMotRecord,
   selectChosenVehicle,
   selectGarage,
   selectVehicle,
@@ -69,6 +71,24 @@ test('a sync replaces only the vehicles that have changed', async () => {
   expect(petrol.nickname).toBe('Fifi');
 });
 
+test('a slow sync does not undo a refresh from DVSA', async () => {
+  const checked = (lastRefreshedAt, motExpiry) =>
+    newVehicle({ ...OLD_DIESEL, id: 'diesel', lastRefreshedAt, motExpiry });
+  const lapsed = checked('2027-01-06T10:00:00.000Z', '2027-01-10');
+  const renewed = checked('2027-01-12T10:00:00.000Z', '2028-01-10');
+  await act(garageReceived([lapsed]));
+  let answerSync;
+  answer = ({ method }) =>
+    method === 'post'
+      ? { data: { outcome: 'updated', vehicle: renewed } }
+      : new Promise(resolve => (answerSync = resolve));
+  const syncing = app.dispatch(refreshGarage());
+  await act(refreshMotRecord('diesel'));
+  answerSync({ data: { vehicles: [lapsed] } });
+  await syncing;
+  expect(selectGarage(app.getState())).toEqual([renewed]);
+});
+
 test('a queued vehicle that the server refuses leaves with its reminders', async () => {
   await add({ ...OLD_DIESEL, insuranceExpiry: '2027-06-01' });
   expect(titles('scheduled')).toHaveLength(4);
@@ -92,6 +112,14 @@ test('an expired date is told once, through edits and restarts', async () => {
   app.clock.advance(DAY_MS);
   app = await launchApp({ disk: app.disk, clock: app.clock });
   expect(titles('shown')).toEqual([]);
+});
+
+test('switching reminders off and on does not tell an expiry again', async () => {
+  const show = jest.spyOn(app.device.notifier, 'show');
+  const vehicle = await add({ ...OLD_DIESEL, insuranceExpiry: '2027-01-02' });
+  await act(changeVehicle(vehicle, { insuranceReminders: false }));
+  await act(changeVehicle(vehicle, { insuranceReminders: true }));
+  expect(show).toHaveBeenCalledTimes(1);
 });
 
 test('new lead days replan the notices, and other settings leave them be', async () => {

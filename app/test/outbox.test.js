@@ -118,11 +118,25 @@ test.each([
   ['an outage', { status: 503, data: { code: 'unavailable' } }],
   ['a rate limit', { status: 429, data: { code: 'too-many-requests' } }],
   ["a proxy's own error page", { status: 404, data: '<html>' }],
+  ['a Wi-Fi sign-in page', { status: 200, data: '<html>' }],
+  ['an empty page', { status: 200, data: '' }],
 ])('%s leaves a write queued', async (_, answer) => {
   app = await launchApp({ serve: () => answer });
   await app.signIn();
   expect(await app.dispatch(note(1))).toEqual({ isSent: false });
   expect(selectPendingWrites(app.getState())).toHaveLength(1);
+});
+
+test.each([
+  ['crashes the server is set aside', { code: 'failed' }, 1],
+  ["meets a proxy's 500 stays queued", '<html>', 0],
+])('a write that always %s', async (_, data, setAside) => {
+  app = await launchApp({ serve: () => ({ status: 500, data }) });
+  await app.signIn();
+  await app.dispatch(note(1));
+  for (let tries = 0; tries < 10; tries++) await app.courier.deliver();
+  expect(selectRefusedWrites(app.getState())).toHaveLength(setAside);
+  expect(selectPendingWrites(app.getState())).toHaveLength(1 - setAside);
 });
 
 test('a form does not wait for a request that hangs, and its refusal is still shown', async () => {

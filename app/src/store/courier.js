@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { MINUTE_MS, SECOND_MS } from '@zoneahead/core/time/units';
 import { oneAtATime } from '../utils/oneAtATime';
 import { toastProblem, withdrawRetry } from '../utils/toasts';
+import { syncDue } from './lifecycle';
 import { deliveryStalled } from './slices/connection';
 import {
   selectPendingWrites,
@@ -15,6 +16,9 @@ import { selectIsSignedIn } from './slices/session';
 // A write that crashes the server every time must not hold up the rest for ever.
 const CRASHES_BEFORE_SETTING_ASIDE = 8;
 
+// A 500 without our code is a proxy's, and says nothing about the write.
+const isCrash = ({ status, code }) => status === 500 && Boolean(code);
+
 // On one bar of signal a request hangs. The write is safe, so its form moves on.
 const FORM_PATIENCE_MS = 4 * SECOND_MS;
 
@@ -23,6 +27,7 @@ export function createCourier({ store, http, persistence }) {
   const outcomes = new Map();
   let appliedCount = 0;
   let setbacks = [];
+  let mayBeBehind = false;
   let retryTimer;
   let isStopped = false;
 
@@ -45,7 +50,7 @@ export function createCourier({ store, http, persistence }) {
 
   function isFinal({ kind, status }) {
     if (kind === 'refused') return status !== 429 && status !== 401;
-    const crashes = setbacks.filter(fault => fault.status === 500);
+    const crashes = setbacks.filter(isCrash);
     return crashes.length >= CRASHES_BEFORE_SETTING_ASIDE;
   }
 
@@ -63,7 +68,15 @@ export function createCourier({ store, http, persistence }) {
       store.dispatch(writeRefused({ write, reason: fault.message }));
       toastProblem(`${write.label}: ${fault.message}`);
     }
-    if (!nextWrite()) withdrawRetry(retryNow);
+    // A refusal or a late reply can mean that another phone changed things.
+    if (fault || !isAwaited) mayBeBehind = true;
+    if (!nextWrite()) finishRound();
+  }
+
+  function finishRound() {
+    withdrawRetry(retryNow);
+    if (mayBeBehind) store.dispatch(syncDue());
+    mayBeBehind = false;
   }
 
   function retryLater(fault) {

@@ -13,13 +13,14 @@ const toNotice = (vehicle, reminder) => ({
   fireAt: reminder.fireAt,
   link: LINKS.vehicle(vehicle.id),
   showIfMissed: reminder.showIfMissed,
+  isMuted: reminder.isMuted,
 });
 
 // Remembered for each vehicle, so that editing one does not replan the rest.
 const noticesFor = weakMapMemoize((vehicle, motLeadDays, insuranceLeadDays) =>
-  planReminders(vehicle, { motLeadDays, insuranceLeadDays })
-    .filter(reminder => !reminder.isMuted)
-    .map(reminder => toNotice(vehicle, reminder)),
+  planReminders(vehicle, { motLeadDays, insuranceLeadDays }).map(reminder =>
+    toNotice(vehicle, reminder),
+  ),
 );
 
 export const selectDeadlineNotices = createSelector(

@@ -26,15 +26,17 @@ const VEHICLE_DISCARDED = 'vehicle/discarded';
 const holds = (vehicles, id) => vehicles.some(vehicle => vehicle.id === id);
 const without = (vehicles, id) => vehicles.filter(vehicle => vehicle.id !== id);
 
-/** So that a sync with no news stores, reprices and draws nothing again. */
-function heldIfSame(vehicles, sent) {
-  const held = vehicles.find(({ id }) => id === sent.id);
-  return JSON.stringify(held) === JSON.stringify(sent) ? held : sent;
-}
+const changedBy = (vehicles, { vehicleId, data }) =>
+  vehicles.map(vehicle =>
+    vehicle.id === vehicleId ? withChanges(vehicle, data) : vehicle,
+  );
 
-function takeNews({ vehicles }, news) {
-  const held = vehicles.find(({ id }) => id === news.id);
-  if (held) Object.assign(held, news);
+/** So that a sync with no news stores, reprices and draws nothing again. */
+function heldUnlessNews(vehicles, sent) {
+  const held = vehicles.find(({ id }) => id === sent.id);
+  const isOvertaken = held?.lastRefreshedAt > (sent.lastRefreshedAt ?? '');
+  const isSame = JSON.stringify(held) === JSON.stringify(sent);
+  return isOvertaken || isSame ? held : sent;
 }
 
 const slice = createSlice({
@@ -43,11 +45,14 @@ const slice = createSlice({
   reducers: {
     garageReceived(state, { payload }) {
       const held = original(state).vehicles;
-      const vehicles = payload.map(vehicle => heldIfSame(held, vehicle));
+      const vehicles = payload.map(vehicle => heldUnlessNews(held, vehicle));
       if (!shallowEqual(vehicles, held)) state.vehicles = vehicles;
       state.isLoaded = true;
     },
-    vehicleReceived: (state, { payload }) => takeNews(state, payload),
+    vehicleReceived({ vehicles }, { payload: news }) {
+      const held = vehicles.find(({ id }) => id === news.id);
+      if (held) Object.assign(held, news);
+    },
   },
   extraReducers: builder =>
     builder
@@ -57,9 +62,10 @@ const slice = createSlice({
           if (!holds(state.vehicles, reply.id)) state.vehicles.push(reply);
         },
       )
-      .addMatcher(wasApplied(VEHICLE_CHANGED), (state, { payload }) =>
-        takeNews(state, payload.reply),
-      )
+      .addMatcher(wasApplied(VEHICLE_CHANGED), (state, { payload }) => {
+        // Not the reply: a repeat's shows the vehicle as it was the first time.
+        state.vehicles = changedBy(original(state).vehicles, payload.write);
+      })
       .addMatcher(wasApplied(VEHICLE_DISCARDED), (state, { payload }) => {
         state.vehicles = without(state.vehicles, payload.write.vehicleId);
       }),
@@ -72,10 +78,7 @@ const OVERLAYS = {
     holds(vehicles, data.id)
       ? vehicles
       : [...vehicles, newVehicle({ ...data, createdAt, tests: [] })],
-  [VEHICLE_CHANGED]: (vehicles, { vehicleId, data }) =>
-    vehicles.map(vehicle =>
-      vehicle.id === vehicleId ? withChanges(vehicle, data) : vehicle,
-    ),
+  [VEHICLE_CHANGED]: changedBy,
   [VEHICLE_DISCARDED]: (vehicles, { vehicleId }) =>
     without(vehicles, vehicleId),
 };

@@ -1,5 +1,6 @@
 // Keeps the Notifier's schedule equal to what the features ask for. A notice is
-// `{ id, title, body, fireAt, link, showIfMissed }`.
+// `{ id, title, body, fireAt, link, showIfMissed, isMuted }`. A muted one is
+// listed only so that it is still remembered as told.
 import { oneAtATime } from '../../utils/oneAtATime';
 import { appResumed } from '../lifecycle';
 import { selectDeadlineNotices } from '../notices/deadlineNotices';
@@ -41,15 +42,18 @@ export function watchNotices({ listen, store, device: { notifier }, clock }) {
       ? SOURCES.flatMap(select => select(state))
       : [];
 
+    const canTell = ({ isMuted }) => isAllowed && !isMuted;
     const upcoming = wanted
-      .filter(({ fireAt }) => isAllowed && fireAt > now)
+      .filter(notice => canTell(notice) && notice.fireAt > now)
       .sort((a, b) => a.fireAt - b.fireAt)
       .slice(0, PHONE_CAP);
     const past = wanted.filter(({ fireAt }) => fireAt <= now);
     const toldBefore = new Set(state.toldNotices);
     const wasTold = ({ id }) =>
       toldBefore.has(id) || state.scheduledNotices[id] <= now;
-    const missed = past.filter(n => isAllowed && n.showIfMissed && !wasTold(n));
+    const missed = past.filter(
+      n => canTell(n) && n.showIfMissed && !wasTold(n),
+    );
     const told = [...past.filter(wasTold), ...missed];
 
     // Delivered notices stay listed, to be cleared away once they are outdated.
@@ -59,9 +63,16 @@ export function watchNotices({ listen, store, device: { notifier }, clock }) {
     const outdated = Object.keys(state.scheduledNotices).filter(
       id => !(id in scheduled),
     );
-    store.dispatch(noticesArranged({ scheduled, told: told.map(n => n.id) }));
-
+    // The outdated are listed until they are gone, in case the app is killed.
+    store.dispatch(
+      noticesArranged({
+        scheduled: { ...state.scheduledNotices, ...scheduled },
+        told: told.map(n => n.id),
+      }),
+    );
     await Promise.allSettled(outdated.map(withdraw));
+    if (outdated.length) store.dispatch(noticesArranged({ scheduled }));
+
     await Promise.allSettled([
       ...upcoming.map(handOver),
       ...missed.map(async notice => notifier.show(notice)),
