@@ -1,5 +1,5 @@
 import { OLD_DIESEL } from '../../dev/samples/vehicles';
-import { addToGarage } from '../src/store/slices/garage';
+import { addToGarage, selectGarage } from '../src/store/slices/garage';
 import {
   askInOnboarding,
   selectOnboardingStep,
@@ -11,6 +11,7 @@ import {
 } from '../src/store/slices/profile';
 import {
   deleteAccount,
+  openStoredData,
   selectSession,
   signOut,
 } from '../src/store/slices/session';
@@ -117,6 +118,26 @@ describe('a deleted account', () => {
     await expectErased();
   });
 
+  test.each([
+    ['storage', 'removeMany'],
+    ['keychain', 'clear'],
+    ['notifier', 'cancel'],
+  ])('leaves the phone though the app dies at %s.%s', async (part, call) => {
+    answers['post /me/delete'] = () => ({ status: 204 });
+    const spy = jest.spyOn(app.device[part], call);
+    spy.mockReturnValue(new Promise(() => {}));
+    app.dispatch(deleteAccount({}));
+    await settle();
+    app.kill();
+    const { scheduled } = app.phone.state();
+    app = await launchApp({
+      disk: app.disk,
+      serve: () => DELETED,
+      prepare: ({ notifier }) => scheduled.forEach(notifier.schedule),
+    });
+    await expectErased();
+  });
+
   test('leaves the phone at its next sync, if the reply was lost', async () => {
     await expect(app.dispatch(deleteAccount({}))).rejects.toMatchObject({
       kind: 'offline',
@@ -160,4 +181,48 @@ test('data in a newer format is neither opened nor written over', async () => {
     problem: expect.stringContaining('Update the app'),
   });
   expect(app.disk.get(key)).toBe(newer);
+});
+
+test.each(['phone/scheduledNotices', 'first/profile'])(
+  'damage to %s does not lock the driver out of the rest',
+  async name => {
+    await signIn();
+    await app.dispatch(addToGarage(OLD_DIESEL));
+    app.kill();
+    app = await launchApp({ disk: app.disk.set(`zoneahead/${name}`, '{"fo') });
+    expect(selectSession(app.getState()).status).not.toBe('unreadable');
+    await app.signIn('first');
+    expect(selectGarage(app.getState())).toMatchObject([OLD_DIESEL]);
+  },
+);
+
+describe('a keychain that cannot be read', () => {
+  const status = () => selectSession(app.getState()).status;
+  let read;
+
+  beforeEach(async () => {
+    await signIn();
+    await app.dispatch(addToGarage(OLD_DIESEL));
+    app.kill();
+    app = await launchApp({
+      disk: app.disk,
+      prepare({ keychain }) {
+        read = jest.spyOn(keychain, 'read').mockRejectedValue(new Error('No'));
+      },
+    });
+    expect(status()).toBe('unreadable');
+  });
+
+  test('opens at the next try, if the phone was only locked', async () => {
+    read.mockRestore();
+    await app.dispatch(openStoredData());
+    expect(status()).toBe('signed-in');
+  });
+
+  test('leads to sign-in if it fails again, with nothing lost', async () => {
+    await app.dispatch(openStoredData());
+    expect(status()).toBe('signed-out');
+    await app.signIn('first');
+    expect(selectGarage(app.getState())).toMatchObject([OLD_DIESEL]);
+  });
 });

@@ -70,6 +70,7 @@ export async function launchApp({
   disk = new Map(),
   clock = createTestClock(),
   permissions = { location: 'granted', notifications: 'granted' },
+  prepare,
 } = {}) {
   let isAlive = true;
   const phone = createSimulatedPhone({
@@ -78,6 +79,7 @@ export async function launchApp({
     transport: transportTo(serve),
     initial: { permissions },
   });
+  prepare?.(phone.device);
   const runtime = startRuntime({
     device: phone.device,
     clock,

@@ -3,8 +3,16 @@ const FORMAT = 1;
 
 const keyOf = (shelf, name) => `zoneahead/${shelf}/${name}`;
 
-function unpack(text) {
-  const { format, data } = JSON.parse(text);
+/** A damaged value counts as missing, or it would lock away all the others. */
+function parse(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+function unpack({ format, data }) {
   if (format > FORMAT) {
     throw new Error('A newer ZoneAhead saved this data. Update the app.');
   }
@@ -17,8 +25,9 @@ export const createShelves = storage => ({
     const texts = await storage.getMany(names.map(name => keyOf(shelf, name)));
     return Object.fromEntries(
       names
-        .filter(name => texts[keyOf(shelf, name)])
-        .map(name => [name, unpack(texts[keyOf(shelf, name)])]),
+        .map(name => [name, parse(texts[keyOf(shelf, name)])])
+        .filter(([, packed]) => packed)
+        .map(([name, packed]) => [name, unpack(packed)]),
     );
   },
 

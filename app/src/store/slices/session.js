@@ -60,12 +60,20 @@ export const selectIsSignedIn = state => state.session.status === 'signed-in';
 export const openStoredData =
   () =>
   async (dispatch, getState, { credentials, persistence }) => {
+    const isRetry = selectSession(getState()).status === 'unreadable';
     try {
       dispatch(phoneOpened({ stored: await persistence.readPhone() }));
-      const { accountId, refreshToken } = (await credentials.load()) ?? {};
+      // A keychain that still fails has lost its key, and signing in mends it.
+      const held = await credentials.load().catch(error => {
+        if (!isRetry) throw error;
+      });
+      const { accountId, refreshToken } = held ?? {};
       const stored = accountId && (await persistence.readAccount(accountId));
       // iOS keeps the keychain when an app is removed, but not its storage.
-      if (!stored?.profile) return dispatch(accountClosed());
+      if (!stored?.profile) {
+        if (held) await credentials.forget();
+        return dispatch(accountClosed());
+      }
       const status = refreshToken ? 'signed-in' : 'expired';
       dispatch(accountOpened({ accountId, status, stored }));
     } catch (error) {
@@ -84,10 +92,13 @@ const closeAccount =
 
 const eraseAccount =
   () =>
-  async (dispatch, getState, { persistence }) => {
+  async (dispatch, getState, { credentials, persistence }) => {
     const accountId = selectAccountId(getState());
-    await dispatch(closeAccount());
+    dispatch(accountClosing());
+    dispatch(accountClosed());
+    // The sign-in goes last: if the app is killed, it leads back here.
     await persistence.eraseAccount(accountId);
+    await credentials.forget();
     toastDone('Your account has been deleted.');
   };
 
