@@ -114,6 +114,9 @@ test.each([1, 2, 3, 4])(
     const dice = xoroshiro128plus(seed);
     const roll = sides => unsafeUniformIntDistribution(0, sides - 1, dice);
     const oneOf = list => list[roll(list.length)];
+    await phones[0].dispatch(
+      addToGarage({ ...OLD_DIESEL, insuranceExpiry: '2028-02-29' }),
+    );
     for (let step = 0; step < 60; step += 1) {
       const phone = oneOf(phones);
       phone.signal = oneOf(['good', 'none', 'none', 'one-way']);
