@@ -63,14 +63,11 @@ export default function Sheet({ title, leading, onClose, children }) {
           onChange={() => setHasRisen(true)}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column
-              gap="lg"
-              style={[
-                styles.content,
-                { paddingBottom: insets.bottom + space.xl },
-              ]}
-            >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
+          >
+            <View style={styles.heading}>
               <Row gap="sm">
                 {leading}
                 <Column fill>
@@ -80,6 +77,14 @@ export default function Sheet({ title, leading, onClose, children }) {
                 </Column>
                 <RoundButton icon="close" label="Close" onPress={close} />
               </Row>
+            </View>
+            <Column
+              gap="lg"
+              style={[
+                styles.content,
+                { paddingBottom: insets.bottom + space.xl },
+              ]}
+            >
               {children}
             </Column>
           </BottomSheetScrollView>
@@ -106,5 +111,10 @@ const useSheet = themedSheet(palette => ({
     borderRadius: radius.round,
     backgroundColor: palette.line,
   },
-  content: { paddingHorizontal: space.lg },
+  heading: {
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+    backgroundColor: palette.page,
+  },
+  content: { paddingHorizontal: space.lg, paddingTop: space.sm },
 }));
