@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
+import { WHOLE_UK } from '../config/wholeUk';
 import { useLiveFix } from './useLiveFix';
 
-export const WHOLE_UK = { lat: 54.4, lng: -3, zoom: 5 };
 const STREET_ZOOM = 14;
 const ZOOMS = { least: 4, most: 19 };
 

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { listOf } from '@zoneahead/core/format/words';
 import { space } from '../../config/tokens';
+import { WHOLE_UK } from '../../config/wholeUk';
 import { useDevice } from '../../hooks/useDevice';
 import { useFootRoom } from '../../hooks/useFootRoom';
 import { useMinute } from '../../hooks/useMinute';
@@ -13,7 +14,6 @@ import Words from '../common/Words';
 import Column from '../layout/Column';
 import PlacePin from '../map/PlacePin';
 
-const WHOLE_UK = { lat: 54.2, lng: -3, zoom: 5.5 };
 const TOWN_ZOOM = 13;
 
 const pinAt = point => ({
