@@ -1,4 +1,5 @@
 import { OLD_DIESEL } from '../../dev/samples/vehicles';
+import { damageDismissed, selectHasDamage } from '../src/store/slices/damage';
 import { addToGarage, selectGarage } from '../src/store/slices/garage';
 import {
   askInOnboarding,
@@ -225,4 +226,20 @@ describe('a keychain that cannot be read', () => {
     await app.signIn('first');
     expect(selectGarage(app.getState())).toMatchObject([OLD_DIESEL]);
   });
+});
+
+test('the driver is told of damaged charges until they dismiss it', async () => {
+  async function reopen() {
+    await settle();
+    app.kill();
+    app = await launchApp({ disk: app.disk });
+    return selectHasDamage(app.getState());
+  }
+  await signIn();
+  expect(await reopen()).toBe(false);
+  app.disk.set('zoneahead/first/dues', '{"fo');
+  expect(await reopen()).toBe(true);
+  expect(await reopen()).toBe(true);
+  app.dispatch(damageDismissed());
+  expect(await reopen()).toBe(false);
 });

@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline, selectIsStalled } from '../store/slices/connection';
+import { damageDismissed, selectHasDamage } from '../store/slices/damage';
 import {
   refusalDismissed,
   resendRefused,
@@ -20,6 +21,8 @@ export function useSyncStatus() {
     isStalled: useSelector(selectIsStalled),
     waitingCount: useSelector(selectPendingWrites).length,
     refused: useSelector(selectRefusedWrites),
+    hasDamage: useSelector(selectHasDamage),
+    dismissDamage: () => dispatch(damageDismissed()),
     resend: id => dispatch(resendRefused(id)),
     dismiss: id => dispatch(refusalDismissed(id)),
   };

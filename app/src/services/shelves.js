@@ -23,12 +23,15 @@ function unpack({ format, data }) {
 export const createShelves = storage => ({
   async read(shelf, names) {
     const texts = await storage.getMany(names.map(name => keyOf(shelf, name)));
-    return Object.fromEntries(
-      names
-        .map(name => [name, parse(texts[keyOf(shelf, name)])])
-        .filter(([, packed]) => packed)
-        .map(([name, packed]) => [name, unpack(packed)]),
-    );
+    const values = {};
+    const damaged = [];
+    for (const name of names) {
+      const text = texts[keyOf(shelf, name)];
+      const packed = parse(text);
+      if (packed) values[name] = unpack(packed);
+      else if (text) damaged.push(name);
+    }
+    return { values, damaged };
   },
 
   /** Writes `{ shelf, name, data }` entries together, or none of them. */

@@ -43,10 +43,20 @@ export function createPersistence(store, shelves) {
     seen = state;
   });
 
+  async function readAccount(id) {
+    await flush();
+    const { values, damaged } = await shelves.read(id, ACCOUNT_NAMES);
+    if (!damaged.length) return values;
+    await shelves.write([{ shelf: id, name: 'damage', data: true }]);
+    await shelves.clear(id, damaged);
+    return { ...values, damage: true };
+  }
+
   return {
     flush,
-    readPhone: () => shelves.read(PHONE_SHELF, PHONE_NAMES),
-    readAccount: id => flush().then(() => shelves.read(id, ACCOUNT_NAMES)),
+    readPhone: async () =>
+      (await shelves.read(PHONE_SHELF, PHONE_NAMES)).values,
+    readAccount,
     eraseAccount: id => flush().then(() => shelves.clear(id, ACCOUNT_NAMES)),
   };
 }

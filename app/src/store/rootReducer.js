@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { accountClosed, accountOpened, phoneOpened } from './lifecycle';
 import connection from './slices/connection';
+import damage from './slices/damage';
 import drive from './slices/drive';
 import dues from './slices/dues';
 import feedback from './slices/feedback';
@@ -22,6 +23,7 @@ export const PHONE_SLICES = { onboarding, scheduledNotices, zoneTable };
 
 /** Stored for each account, and emptied from memory when it closes. */
 export const ACCOUNT_SLICES = {
+  damage,
   drive,
   dues,
   feedback,

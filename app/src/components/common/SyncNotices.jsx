@@ -22,12 +22,33 @@ function Stalled({ count }) {
   );
 }
 
-/** Says why writes are waiting, and lists those that the server refused. */
+function Damage() {
+  const { hasDamage, dismissDamage } = useSyncStatus();
+  return (
+    hasDamage && (
+      <Notice
+        tone="danger"
+        title="Some saved data couldn't be read"
+        message="Check your recent changes, and any zone charge that you still have to pay."
+      >
+        <ActionButton
+          label="Dismiss"
+          look="plainDanger"
+          scale="small"
+          onPress={dismissDamage}
+        />
+      </Notice>
+    )
+  );
+}
+
+/** Says why writes are waiting, and what was refused or lost. */
 export default function SyncNotices() {
   const { isOnline, isStalled, waitingCount, refused, resend, dismiss } =
     useSyncStatus();
   return (
     <>
+      <Damage />
       {!isOnline && (
         <Notice
           tone="neutral"
