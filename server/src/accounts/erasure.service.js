@@ -43,7 +43,6 @@ export class ErasureService {
     await this.sessions.whileOpen(caller, async user => {
       await deleteProofsOf(this.db, user);
       await deleteUser(this.db, user.id);
-      await this.jobs.forgetDriver(user.id);
       await this.rateLimits.forget([user.id, user.email]);
     });
   }

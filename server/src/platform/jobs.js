@@ -32,9 +32,9 @@ export class Jobs {
     await this.#setUp(() =>
       this.#boss.createQueue(name, { ...RETRIES, ...options }),
     );
-    await this.#boss.work(name, async ([job]) => {
+    await this.#boss.work(name, async () => {
       try {
-        await handle(job.data);
+        await handle();
       } catch (err) {
         this.#log.error({ err, job: name }, 'job failed');
         // pg-boss stores what is thrown, and a client's error holds its keys.
@@ -48,19 +48,9 @@ export class Jobs {
     }
   }
 
-  /** A job about one driver carries `userId`, to be deleted with them. */
-  send(name, data = {}, options = {}) {
-    return this.#boss.send(name, data, options);
-  }
-
-  /** pg-boss deletes only by job id, so this goes to its tables. */
-  async forgetDriver(userId) {
-    for (const table of ['pgboss.job', 'pgboss.archive']) {
-      await this.#database.query(
-        `DELETE FROM ${table} WHERE data->>'userId' = $1`,
-        [userId],
-      );
-    }
+  /** A job carries no data, so the queue never holds anything of a driver's. */
+  send(name) {
+    return this.#boss.send(name, {});
   }
 
   stop() {

@@ -38,8 +38,8 @@ export class RateLimits {
   /** Removes every count of these callers, whatever its rule. */
   async forget(callers) {
     await this.#database.query(
-      'DELETE FROM rate_limits WHERE right(key, $1) = ANY($2)',
-      [keyOf('').length, callers.map(keyOf)],
+      'DELETE FROM rate_limits WHERE right(key, 43) = ANY($1)',
+      [callers.map(keyOf)],
     );
   }
 
